@@ -1,0 +1,58 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// Each folder of src/ imports only from the ones before it.
+const LAYERS = [
+  'interfaces',
+  'translations',
+  'utils',
+  'database',
+  'device',
+  'services',
+  'stores',
+  'hooks',
+  'components',
+  'map',
+  'screens',
+  'routes',
+  'provider',
+];
+const WITHOUT_REACT = ['utils', 'database', 'device', 'services'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.builds', '.expo', 'android', 'ios', 'assets', 'test-results'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } } },
+  {
+    files: ['src/**', 'sample/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(0, -1).map((layer, index) => ({
+            target: `./src/${layer}`,
+            from: LAYERS.slice(index + 1).map((above) => `./src/${above}`),
+          })),
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Intl', property: 'RelativeTimeFormat', message: 'Hermes lacks it.' },
+        { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },
+      ],
+      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes lacks it.' }],
+    },
+  },
+  {
+    files: WITHOUT_REACT.map((layer) => `src/${layer}/**`),
+    rules: { 'no-restricted-imports': ['error', 'react', 'zustand'] },
+  },
+  {
+    files: ['*.js', '{scripts,plugins,bench,e2e,test}/**', '**/*.test.*'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

@@ -1,0 +1,24 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs on WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+// The web bundle inlines the app config, which Metro's own cache key leaves out.
+config.cacheVersion = JSON.stringify(getConfig(__dirname).exp.extra);
+
+// The demo swaps one module, so the sample library never reaches the real app's bundle.
+const { SAMPLE_LIBRARY } = process.env;
+if (SAMPLE_LIBRARY) {
+  const filePath = path.join(__dirname, 'sample/libraries', `${SAMPLE_LIBRARY}.ts`);
+  config.resolver.resolveRequest = (context, name, platform) =>
+    name === '@/config/library'
+      ? { type: 'sourceFile', filePath }
+      : context.resolveRequest(context, name, platform);
+}
+
+module.exports = withNativeWind(config, { input: './global.css' });

@@ -1,0 +1,70 @@
+import type { Ref } from 'react';
+
+import type { Scheme } from '@/theme/palette';
+
+import type { Camera, Point } from './geoInterfaces';
+import type { MapStyle } from './settingsInterfaces';
+
+export type PinFace =
+  | { kind: 'initials'; text: string; color: string }
+  /** `photo` is a name in the photo store. */
+  | { kind: 'photo'; photo: string; color: string }
+  | { kind: 'icon'; icon: string; color: string }
+  | { kind: 'cluster'; count: number }
+  /** The user's position: a dot that lies under other pins and takes no presses. */
+  | { kind: 'position' }
+  /** A chosen point that is not a record. It takes no presses. */
+  | { kind: 'target' };
+
+/** A marker, centred on its point. */
+export interface MapPin extends Point {
+  id: string;
+  /** The accessible name. */
+  label: string;
+  face: PinFace;
+  hasFollowUp?: boolean;
+  isSelected?: boolean;
+}
+
+export interface MapCommands {
+  setStyle(style: MapStyle): void;
+  /** Jumps, or glides for `durationMs`. */
+  setCamera(camera: Camera, durationMs?: number): void;
+  /** Adds the pin, or redraws the one that has its id. */
+  addPin(pin: MapPin): void;
+  removePin(id: string): void;
+  /** An empty list clears the line. */
+  drawRoute(points: Point[]): void;
+}
+
+export interface MapEvents {
+  onPress?(point: Point): void;
+  onLongPress?(point: Point): void;
+  onPinPress?(id: string): void;
+  /** Fires when the camera comes to rest, after a gesture or `setCamera`. */
+  onRegionChange?(camera: Camera): void;
+}
+
+export interface MapLook {
+  /** A preview takes no gestures and its pins are not buttons. An orbit is a turning preview. */
+  mode?: 'interactive' | 'preview' | 'orbit';
+  /** The height that the app covers at the bottom; credits, logo and scale bar sit above it. */
+  bottomInset?: number;
+}
+
+/** What every surface takes. It accepts commands from the moment that its ref is set. */
+export interface SurfaceProps extends MapEvents, MapLook {
+  ref: Ref<MapCommands>;
+  initialCamera: Camera;
+  scheme: Scheme;
+}
+
+export interface MapViewProps extends MapEvents, MapLook {
+  ref?: Ref<Pick<MapCommands, 'setCamera'>>;
+  initialCamera: Camera;
+  /** Where a surface that has streets starts instead, such as close in on a preview's pin. */
+  streetZoom?: number;
+  mapStyle: MapStyle;
+  pins: MapPin[];
+  route?: Point[];
+}

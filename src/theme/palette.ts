@@ -1,0 +1,43 @@
+export type Scheme = 'light' | 'dark';
+
+const light = {
+  page: '#E8EBF7',
+  card: '#ACBED8',
+  accent: '#D21919',
+  accentPressed: '#B71515',
+  accentText: '#B71515',
+  onAccent: '#FFFFFF',
+  ink: '#000000',
+  muted: '#444D5A',
+  scrim: '#00000080',
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  page: '#1E1E24',
+  card: '#56718A',
+  accent: '#F04A3F',
+  accentPressed: '#E42112',
+  accentText: '#F0625A',
+  onAccent: '#000000',
+  ink: '#FFFFFF',
+  muted: '#F1F2F4',
+  scrim: '#000000A6',
+};
+
+export const PALETTES: Record<Scheme, Palette> = { light, dark };
+
+/** Colours of groups and pins. Each carries white text at 4.5:1 or more, in both schemes. */
+export const SWATCHES = {
+  purple: '#8344C2',
+  green: '#006400',
+  maroon: '#8B0000',
+  blue: '#1D5FBF',
+  teal: '#00696F',
+  amber: '#9A5200',
+  pink: '#B0246E',
+  slate: '#3D4C63',
+} as const;
+
+export const ON_SWATCH = '#FFFFFF';

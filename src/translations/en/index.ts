@@ -1,0 +1,3 @@
+import surface from './surface';
+
+export default { surface } as const;

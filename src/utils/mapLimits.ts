@@ -1,0 +1,7 @@
+export const MIN_ZOOM = 0;
+export const MAX_ZOOM = 18;
+export const MAX_TILT = 50;
+export const DEFAULT_TILT = 45;
+
+/** A marker's diameter in points. Rings and badges reach at most 4 points beyond it. */
+export const PIN_SIZE = 44;
