@@ -12,9 +12,9 @@ config.resolver.assetExts.push('wasm');
 config.cacheVersion = JSON.stringify(getConfig(__dirname).exp.extra);
 
 // The demo swaps one module, so the sample library never reaches the real app's bundle.
-const { SAMPLE_LIBRARY } = process.env;
-if (SAMPLE_LIBRARY) {
-  const filePath = path.join(__dirname, 'sample/libraries', `${SAMPLE_LIBRARY}.ts`);
+const sampleSize = process.env.SAMPLE_LIBRARY;
+if (sampleSize) {
+  const filePath = path.join(__dirname, 'sample/libraries', `${sampleSize}.ts`);
   config.resolver.resolveRequest = (context, name, platform) =>
     name === '@/config/library'
       ? { type: 'sourceFile', filePath }
