@@ -3,13 +3,14 @@ import type { Ref } from 'react';
 import type { Scheme } from '@/theme/palette';
 
 import type { Camera, Point } from './geoInterfaces';
+import type { CategoryIcon } from './recordInterfaces';
 import type { MapStyle } from './settingsInterfaces';
 
 export type PinFace =
   | { kind: 'initials'; text: string; color: string }
   /** `photo` is a name in the photo store. */
   | { kind: 'photo'; photo: string; color: string }
-  | { kind: 'icon'; icon: string; color: string }
+  | { kind: 'icon'; icon: CategoryIcon; color: string }
   | { kind: 'cluster'; count: number }
   /** The user's position: a dot that lies under other pins and takes no presses. */
   | { kind: 'position' }

@@ -4,6 +4,29 @@ export const LOCATION_SOURCES = ['search', 'mapPick', 'gps'] as const;
 export const CALL_DIRECTIONS = ['outgoing', 'incoming', 'missed'] as const;
 export const CALL_OUTCOMES = ['answered', 'noAnswer', 'voicemail', 'busy', 'wrongNumber'] as const;
 
+/** Material Design Icons names. */
+export const CATEGORY_ICONS = [
+  'silverware-fork-knife',
+  'coffee',
+  'shopping',
+  'wrench',
+  'pine-tree',
+  'map-marker',
+  'glass-cocktail',
+  'bed',
+  'bank',
+  'music',
+  'dumbbell',
+  'beach',
+  'hospital-box',
+  'school',
+  'briefcase',
+  'home',
+  'train',
+  'heart',
+] as const;
+
+export type CategoryIcon = (typeof CATEGORY_ICONS)[number];
 export type CallDirection = (typeof CALL_DIRECTIONS)[number];
 export type CallOutcome = (typeof CALL_OUTCOMES)[number];
 
@@ -24,8 +47,7 @@ export interface Group {
 export interface Category {
   id: string;
   name: string;
-  /** A Material Design Icons name. */
-  icon: string;
+  icon: CategoryIcon;
 }
 
 export interface Contact {
