@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { Camera } from '@/interfaces/geoInterfaces';
+import type { SurfaceProps } from '@/interfaces/mapInterfaces';
+
+export interface ProbeProps {
+  camera: Camera;
+}
+
+/** What Yandex can give a map now. With no `Surface`, the atlas draws. */
+export interface YandexOffer {
+  /** MapKit is a moment from ready, so the atlas is not worth starting. */
+  isStarting?: boolean;
+  Surface?: ComponentType<SurfaceProps>;
+  /** Mounted under the atlas, it notices when tiles arrive after all. */
+  Probe?: ComponentType<ProbeProps>;
+}
+
+export type UseYandex = (isWanted: boolean) => YandexOffer;
