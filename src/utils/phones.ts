@@ -1,0 +1,84 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { toPlainFigures } from './digits';
+
+const MAX_LENGTH = 200;
+const MIN_DIGITS = 3;
+const MAX_DIGITS = 20;
+/** The shortest national numbers have four digits, so no more are common to all forms. */
+const TAIL_DIGITS = 4;
+
+const PHONE = /^\+?[\d ()-]+$/;
+const KEYPAD_CODE = /^(?=.*[*#])(?=.*\d)[\d*#+ ()-]+$/;
+const TRUNK_ZERO = /^(\+|00)(\d{1,3})[ -]*\(0\)[ -]*(.*)$/;
+
+const digitsOf = (number: string) => number.replace(/\D/g, '');
+const keysOf = (number: string) => number.replace(/[^\d+*#]/g, '');
+
+const parse = (number: string, region: string | undefined) =>
+  PHONE.test(number)
+    ? parsePhoneNumberFromString(
+        keysOf(number),
+        region && isSupportedCountry(region) ? region : undefined,
+      )
+    : undefined;
+
+/** The 0 of "+49 (0)30" is not dialled from abroad, except in a few countries such as Italy. */
+const settleTrunkZero = (_: string, exit: string, code: string, rest: string) => {
+  const withZero = parse(`+${code}0${rest}`, undefined);
+  const isDialled = withZero?.isValid() && withZero.nationalNumber.startsWith('0');
+  return `${exit}${code} ${isDialled ? '0' : ''}${rest}`;
+};
+
+/** A typed or pasted number as it is stored and shown. Letters stay, so that validation fails. */
+export const cleanPhone = (text: string): string =>
+  text.length > MAX_LENGTH
+    ? text
+    : toPlainFigures(text)
+        .replace(/^tel[:.]+[ /]*/i, '')
+        .replace(/%(20|23|28|29|2B)/gi, decodeURIComponent)
+        .replace(/[.·]/g, '-')
+        .replace(/[ /]+/g, ' ')
+        .trim()
+        .replace(/^\( ?\+ ?(\d+) ?\) ?/, '+$1 ')
+        .replace(/^\+ /, '+')
+        .replace(TRUNK_ZERO, settleTrunkZero)
+        .trim();
+
+/** 3 to 20 digits, with an optional leading + and the separators space, -, ( and ). */
+export const isValidPhone = (cleaned: string): boolean => {
+  if (cleaned.length > MAX_LENGTH || !PHONE.test(cleaned)) return false;
+  const { length } = digitsOf(cleaned);
+  return length >= MIN_DIGITS && length <= MAX_DIGITS;
+};
+
+/** A valid phone, or a keypad code such as *101#. */
+export const isDialable = (cleaned: string): boolean =>
+  isValidPhone(cleaned) || (cleaned.length <= MAX_LENGTH && KEYPAD_CODE.test(cleaned));
+
+export const toTelUrl = (cleaned: string): string => `tel:${keysOf(cleaned).replace(/#/g, '%23')}`;
+
+/** An index key that all forms of a number share. Confirm a hit with `isSameNumber`. */
+export const phoneTail = (number: string): string => digitsOf(number).slice(-TAIL_DIGITS);
+
+/** A national number is the device region's if it is valid there, and else that of `other`. */
+const toE164 = (number: string, other: string, region: string | undefined) => {
+  const local = parse(number, region);
+  const otherRegion = parse(other, region)?.getPossibleCountries()[0];
+  return (local?.isValid() || !otherRegion ? local : parse(number, otherRegion))?.number;
+};
+
+/** Whether two numbers, each in national or international form, reach the same phone. */
+export const isSameNumber = (a: string, b: string, region: string | undefined): boolean => {
+  if (phoneTail(a) !== phoneTail(b) || phoneTail(a) === '') return false;
+  if (keysOf(a) === keysOf(b)) return true;
+  const e164 = toE164(a, b, region);
+  return e164 !== undefined && e164 === toE164(b, a, region);
+};
+
+/** The distinct digit strings that find a number: as typed, international and national. */
+export const phoneSearchForms = (number: string, region: string | undefined): string[] => {
+  const parsed = parse(number, region);
+  const forms = parsed?.isPossible() ? [number, parsed.number, parsed.formatNational()] : [number];
+  return [...new Set(forms.map(digitsOf))].filter(Boolean);
+};
