@@ -4,7 +4,7 @@ import type { Scheme } from '@/theme/palette';
 
 import type { Camera, Point } from './geoInterfaces';
 import type { CategoryIcon } from './recordInterfaces';
-import type { MapStyle } from './settingsInterfaces';
+import type { MapStyle, Units } from './settingsInterfaces';
 
 export type PinFace =
   | { kind: 'initials'; text: string; color: string }
@@ -51,6 +51,8 @@ export interface MapLook {
   mode?: 'interactive' | 'preview' | 'orbit';
   /** The height that the app covers at the bottom; credits, logo and scale bar sit above it. */
   bottomInset?: number;
+  /** The scale bar's units; kilometres by default. */
+  units?: Units;
 }
 
 /** What every surface takes. It accepts commands from the moment that its ref is set. */

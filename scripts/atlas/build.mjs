@@ -1,0 +1,19 @@
+// Rebuilds assets/atlas. docs/atlas.md says where the source files come from.
+import { parseArgs } from 'node:util';
+
+import { buildIcons } from './buildIcons.mjs';
+import { buildImagery } from './buildImagery.mjs';
+import { buildOutlines } from './buildOutlines.mjs';
+import { buildRelief } from './buildRelief.mjs';
+import { buildShade } from './buildShade.mjs';
+
+const file = { type: 'string' };
+const { relief, shade, imagery } = parseArgs({
+  options: { relief: file, shade: file, imagery: file },
+}).values;
+
+buildIcons();
+await buildOutlines();
+if (relief) await buildRelief(relief);
+if (shade) await buildShade(shade);
+if (imagery) await buildImagery(imagery);

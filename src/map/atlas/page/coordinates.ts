@@ -1,0 +1,40 @@
+import type { CameraOptions, LngLat, Map as MapLibre } from 'maplibre-gl';
+
+import type { Camera, Point } from '@/interfaces/geoInterfaces';
+
+import { longitudeNear } from '../longitude';
+
+const MERCATOR_EDGE = 85.0511;
+
+const wrap = (lon: number): number => (Math.abs(lon) <= 180 ? lon : longitudeNear(lon, 0));
+
+/** Points nearer to a pole than Mercator reaches go to its edge. */
+export const toPosition = ({ lat, lon }: Point): [lon: number, lat: number] => [
+  lon,
+  Math.max(-MERCATOR_EDGE, Math.min(MERCATOR_EDGE, lat)),
+];
+
+export const toPoint = ({ lat, lng }: LngLat): Point => ({ lat, lon: wrap(lng) });
+
+/** Positions for a line that takes the short way over 180°. */
+export const toLine = (points: Point[]): number[][] => {
+  let lon = points[0]?.lon ?? 0;
+  return points.map((point) => {
+    lon = longitudeNear(point.lon, lon);
+    return toPosition({ lat: point.lat, lon });
+  });
+};
+
+export const toCameraOptions = (camera: Camera): CameraOptions => ({
+  center: toPosition(camera),
+  zoom: camera.zoom,
+  pitch: camera.tilt,
+  bearing: camera.bearing,
+});
+
+export const readCamera = (map: MapLibre): Camera => ({
+  ...toPoint(map.getCenter()),
+  zoom: map.getZoom(),
+  tilt: map.getPitch(),
+  bearing: (map.getBearing() + 360) % 360,
+});

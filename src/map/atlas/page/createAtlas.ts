@@ -1,0 +1,80 @@
+import type { MapCommands } from '@/interfaces/mapInterfaces';
+import { PALETTES } from '@/theme/palette';
+
+import { isSameCamera } from '../../sameCamera';
+import type { AtlasHost, AtlasLook, AtlasSetup } from '../atlasInterfaces';
+import { readCamera, toCameraOptions } from './coordinates';
+import { createMap } from './createMap';
+import { startOrbit } from './orbit';
+import { createPainter } from './painter';
+import { createPinLayer } from './pinLayer';
+import { watchPresses } from './presses';
+import { showsTerrain } from './style/terrain';
+import { serveTiles } from './tileProtocols';
+
+export interface Atlas extends MapCommands {
+  setLook(look: AtlasLook): void;
+  remove(): void;
+}
+
+/** Draws the atlas in `container`. Throws without WebGL. */
+export const createAtlas = (
+  container: HTMLElement,
+  setup: AtlasSetup,
+  { scheme, towns }: AtlasLook,
+  getHost: () => AtlasHost,
+): Atlas => {
+  serveTiles(getHost().readTile, setup.terrainTileUrl);
+  const map = createMap(container, setup);
+  const isInteractive = setup.mode === 'interactive';
+
+  const paint = createPainter(map, {
+    ...setup,
+    scheme,
+    towns,
+    mapStyle: 'standard',
+    route: [],
+    pins: [],
+    hasTerrain: showsTerrain(readCamera(map), setup),
+  });
+
+  const pinLayer = createPinLayer(map, {
+    readPhoto: (name) => getHost().readPhoto(name),
+    onPress: isInteractive ? (id) => getHost().onPinPress(id) : undefined,
+    onChange: (pins) => paint({ pins }),
+  });
+
+  const reportCamera = () => {
+    const camera = readCamera(map);
+    paint({ hasTerrain: showsTerrain(camera, setup) });
+    getHost().onRegionChange(camera);
+  };
+
+  map.on('moveend', (event) => {
+    if (!('isOrbit' in event)) reportCamera();
+  });
+  // The world must fill the map's height, so the first camera may not be the one asked for.
+  map.once('style.load', () => {
+    if (!isSameCamera(readCamera(map), setup.initialCamera) && !map.isMoving()) reportCamera();
+  });
+  if (isInteractive) watchPresses(map, getHost);
+  if (setup.mode === 'orbit') startOrbit(map);
+
+  return {
+    addPin: pinLayer.add,
+    removePin: pinLayer.remove,
+    setStyle: (mapStyle) => paint({ mapStyle }),
+    drawRoute: (route) => paint({ route }),
+    setCamera: (camera, durationMs) => {
+      if (durationMs) map.easeTo({ ...toCameraOptions(camera), duration: durationMs });
+      else map.jumpTo(toCameraOptions(camera));
+    },
+    setLook: (look) => {
+      const { accent, onAccent } = PALETTES[look.scheme];
+      container.style.setProperty('--pin-accent', accent);
+      container.style.setProperty('--pin-on-accent', onAccent);
+      paint(look);
+    },
+    remove: () => map.remove(),
+  };
+};

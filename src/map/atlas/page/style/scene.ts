@@ -1,0 +1,13 @@
+import type { Point } from '@/interfaces/geoInterfaces';
+import type { MapStyle } from '@/interfaces/settingsInterfaces';
+
+import type { AtlasLook, AtlasSetup } from '../../atlasInterfaces';
+
+/** Everything that decides what the canvas shows. */
+export interface Scene extends AtlasLook, Pick<AtlasSetup, 'imageryTileUrl' | 'terrainTileUrl'> {
+  mapStyle: MapStyle;
+  route: Point[];
+  /** Town names keep clear of these. */
+  pins: Point[];
+  hasTerrain: boolean;
+}
