@@ -1,11 +1,83 @@
 import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+
+import type * as Palette from './src/theme/palette';
+
+// Expo compiles this file, but not what it imports.
+const { PALETTES }: typeof Palette = requireTypeScript('./src/theme/palette.ts', __filename);
+const { light, dark } = PALETTES;
+const appId = process.env.APP_ID || 'com.example.organizer';
 
 const config: ExpoConfig = {
   name: 'Organizer',
   slug: 'location-based-contacts-organizer',
   version: '0.1.0',
+  scheme: 'organizer',
   userInterfaceStyle: 'automatic',
-  web: { name: 'Location Based Contacts Organizer', output: 'single' },
+  primaryColor: light.accent,
+  icon: './public/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    icon: { light: './public/icon.png', dark: './public/iconDark.png' },
+  },
+  android: {
+    package: appId,
+    // Records stay on the device.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './public/adaptiveIcon.png',
+      monochromeImage: './public/monochromeIcon.png',
+      backgroundColor: light.page,
+    },
+    // Without this, Android 12 and later deliver reminders late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template and the libraries' own manifests would otherwise add these.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: {
+    name: 'Location Based Contacts Organizer',
+    output: 'single',
+    favicon: './public/favicon.png',
+  },
+  plugins: [
+    './plugins/withoutPush',
+    './plugins/withYandexLite',
+    // MapKit needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './public/splash.png',
+        imageWidth: 160,
+        backgroundColor: light.page,
+        dark: { image: './public/splashDark.png', backgroundColor: dark.page },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is used to show you on the map, measure distances and start routes.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes photos of your contacts and places.',
+        photosPermission: 'The photos that you choose are added to your contacts and places.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './public/notificationIcon.png', color: light.accent }],
+    '@react-native-vector-icons/material-design-icons',
+  ],
   extra: {
     yandexMapKitKey: process.env.YANDEX_MAPKIT_KEY,
     imageryTileUrl: process.env.IMAGERY_TILE_URL,

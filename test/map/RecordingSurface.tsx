@@ -5,10 +5,9 @@ import { Pressable, View } from 'react-native';
 import type { Camera, Point } from '@/interfaces/geoInterfaces';
 import type { MapCommands, MapPin, SurfaceProps } from '@/interfaces/mapInterfaces';
 import type { MapStyle } from '@/interfaces/settingsInterfaces';
+import { takesPresses } from '@/map/pinKinds';
 
 type Call = { [Name in keyof MapCommands]: [Name, ...Parameters<MapCommands[Name]>] };
-
-const takesPresses = ({ face }: MapPin) => face.kind !== 'position' && face.kind !== 'target';
 
 /** What one surface was told and now shows, with the events that a user could cause on it. */
 export class Recording {

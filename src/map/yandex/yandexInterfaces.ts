@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { Camera } from '@/interfaces/geoInterfaces';
-import type { SurfaceProps } from '@/interfaces/mapInterfaces';
+import type { MapPin, SurfaceProps } from '@/interfaces/mapInterfaces';
+import type { Scheme } from '@/theme/palette';
 
 export interface ProbeProps {
   camera: Camera;
@@ -17,3 +18,8 @@ export interface YandexOffer {
 }
 
 export type UseYandex = (isWanted: boolean) => YandexOffer;
+
+/** All that decides a marker's image. Pins that look alike share one. */
+export interface PinLook extends Required<Pick<MapPin, 'face' | 'hasFollowUp' | 'isSelected'>> {
+  scheme: Scheme;
+}

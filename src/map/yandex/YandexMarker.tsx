@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import type { ImageSourcePropType } from 'react-native';
+import { Marker } from 'react-native-yamap-plus';
+
+import type { MapPin } from '@/interfaces/mapInterfaces';
+
+import { takesPresses } from '../pinKinds';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+// iOS takes 0, 0 for "no point given". This is a tenth of a millimetre away.
+const NEAR_ZERO = 1e-9;
+
+// The route lies at 1.
+const zIndexOf = ({ face, isSelected }: MapPin): number => {
+  if (face.kind === 'position') return 2;
+  return isSelected || face.kind === 'target' ? 4 : 3;
+};
+
+interface Props {
+  pin: MapPin;
+  /** Missing while it is being drawn. The marker keeps its last image until then. */
+  image?: ImageSourcePropType;
+  onPress?(id: string): void;
+}
+
+const YandexMarker = ({ pin, image, onPress }: Props) => {
+  const [source, setSource] = useState(image);
+  if (image && image !== source) setSource(image);
+
+  const isButton = takesPresses(pin);
+
+  return (
+    <Marker
+      point={{ lat: pin.lat || NEAR_ZERO, lon: pin.lon }}
+      source={source}
+      anchor={CENTRE}
+      zIndex={zIndexOf(pin)}
+      // A press that is not handled goes on to the map.
+      handled={isButton}
+      onPress={isButton ? () => onPress?.(pin.id) : undefined}
+    />
+  );
+};
+
+export default YandexMarker;
