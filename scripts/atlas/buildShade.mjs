@@ -7,6 +7,8 @@ import { encodeTile, projectTile, readWorld } from './raster.mjs';
 const TINT_RADIUS = 10;
 const SHORE_RADIUS = 1.2;
 const CONTRAST = 1.7;
+// Light and shadow cancel out as a tile shrinks them.
+const GAIN_BY_ZOOM = [5, 3.6, 2.4, 1.5, 1];
 
 /** Separates the light and shadow of a tinted relief map from its tints and its water. */
 const extractShade = async ({ data, width, height }) => {
@@ -38,7 +40,10 @@ const extractShade = async ({ data, width, height }) => {
 /** Hill shading as grey tiles, three times as fine as the elevations could give. */
 export const buildShade = async (path) => {
   const world = await extractShade(await readWorld(sharp(path)));
-  return writeTiles('shade', MAX_TILE_ZOOM.shade, (z, x, y) =>
-    encodeTile(projectTile(world, z, x, y), { quality: 78 }),
-  );
+  return writeTiles('shade', MAX_TILE_ZOOM.shade, (z, x, y) => {
+    const greys = projectTile(world, z, x, y).map(
+      (grey) => FLAT_SHADE + (grey - FLAT_SHADE) * GAIN_BY_ZOOM[z],
+    );
+    return encodeTile(greys, { quality: z === MAX_TILE_ZOOM.shade ? 86 : 60 });
+  });
 };

@@ -21,12 +21,13 @@ const roundDown = (value: number): number => {
   return power * ([5, 2].find((step) => step * power <= value) ?? 1);
 };
 
+export const metresPerPoint = ({ lat, zoom }: Camera): number =>
+  (2000 * Math.PI * EARTH_RADIUS_KM * Math.cos(toRadians(lat))) / (TILE_SIZE * 2 ** zoom);
+
 /** A round distance and its length on screen, across the middle of the map. */
-export const measureScale = ({ lat, zoom }: Camera, units: Units): Scale => {
-  const parallelMetres = 2000 * Math.PI * EARTH_RADIUS_KM * Math.cos(toRadians(lat));
-  const metresPerPoint = parallelMetres / (TILE_SIZE * 2 ** zoom);
-  const maxMetres = MAX_WIDTH * metresPerPoint;
+export const measureScale = (camera: Camera, units: Units): Scale => {
+  const maxMetres = MAX_WIDTH * metresPerPoint(camera);
   const unit = maxMetres >= METRES_IN[units] ? units : SMALL_UNIT[units];
   const amount = roundDown(maxMetres / METRES_IN[unit]);
-  return { amount, unit, width: (amount * METRES_IN[unit]) / metresPerPoint };
+  return { amount, unit, width: (MAX_WIDTH * amount * METRES_IN[unit]) / maxMetres };
 };

@@ -7,7 +7,7 @@ import { TILE_SIZE } from './tileSets';
 /** How far from the centre towns are named, in points: past the screen's edge, for the next pan. */
 const REACH = 1500;
 /** Only the largest town in a square of this many points is named. */
-const CELL = 56;
+const CELL = 64;
 
 const smallestNamed = (zoom: number): number => 6e6 / 2.5 ** zoom;
 

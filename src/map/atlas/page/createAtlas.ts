@@ -9,7 +9,6 @@ import { startOrbit } from './orbit';
 import { createPainter } from './painter';
 import { createPinLayer } from './pinLayer';
 import { watchPresses } from './presses';
-import { showsTerrain } from './style/terrain';
 import { serveTiles } from './tileProtocols';
 
 export interface Atlas extends MapCommands {
@@ -35,7 +34,7 @@ export const createAtlas = (
     mapStyle: 'standard',
     route: [],
     pins: [],
-    hasTerrain: showsTerrain(readCamera(map), setup),
+    camera: readCamera(map),
   });
 
   const pinLayer = createPinLayer(map, {
@@ -46,7 +45,7 @@ export const createAtlas = (
 
   const reportCamera = () => {
     const camera = readCamera(map);
-    paint({ hasTerrain: showsTerrain(camera, setup) });
+    paint({ camera });
     getHost().onRegionChange(camera);
   };
 

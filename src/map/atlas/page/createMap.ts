@@ -15,6 +15,7 @@ setWorkerUrl(URL.createObjectURL(new Blob([worker.source], { type: 'text/javascr
 export const createMap = (container: HTMLElement, setup: AtlasSetup): MapLibre => {
   const map = new MapLibre({
     container,
+    style: { version: 8, sources: {}, layers: [] },
     ...toCameraOptions(setup.initialCamera),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,

@@ -1,22 +1,26 @@
 import type { Map as MapLibre } from 'maplibre-gl';
 
 import { buildStyle } from './style/buildStyle';
-import { addImageOnDemand } from './style/images';
+import { addImages } from './style/images';
+import { chooseInks } from './style/inks';
 import type { Scene } from './style/scene';
+import { updateTerrain } from './terrain';
 
 /** Keeps the map's style in step with a scene. Changes made together are drawn together. */
 export const createPainter = (map: MapLibre, firstScene: Scene) => {
   let scene = firstScene;
-  let isStale = true;
-  let isLoading = false;
+  let isLoaded = false;
   let frame = 0;
 
   const draw = () => {
-    if (!isStale || isLoading) return;
-    isStale = false;
-    isLoading = !map.style;
-    // MapLibre applies only what differs from the style that it has.
-    map.setStyle(buildStyle(scene), { validate: false });
+    if (!isLoaded) return;
+    const inks = chooseInks(scene);
+    // A tilted view of the whole world reaches past the poles.
+    map.getContainer().style.background = inks.water;
+    addImages(map, inks);
+    // MapLibre applies only what differs, but fails on a change of terrain.
+    map.setStyle({ ...buildStyle(scene), terrain: map.getTerrain() ?? undefined });
+    updateTerrain(map, scene);
   };
 
   const drawSoon = () => {
@@ -24,19 +28,14 @@ export const createPainter = (map: MapLibre, firstScene: Scene) => {
     frame = requestAnimationFrame(draw);
   };
 
-  map.on('styleimagemissing', ({ id }) => addImageOnDemand(map, id));
-  map.on('style.load', () => {
-    isLoading = false;
-    drawSoon();
+  map.once('style.load', () => {
+    isLoaded = true;
+    draw();
   });
   map.on('remove', () => cancelAnimationFrame(frame));
-  drawSoon();
 
   return (change: Partial<Scene>) => {
-    const keys = Object.keys(change) as (keyof Scene)[];
-    if (keys.every((key) => change[key] === scene[key])) return;
     scene = { ...scene, ...change };
-    isStale = true;
     drawSoon();
   };
 };

@@ -5,7 +5,6 @@ import { chooseInks, type Inks } from './inks';
 import * as overlay from './overlayLayers';
 import type { Scene } from './scene';
 import { buildSources } from './sources';
-import { chooseExaggeration } from './terrain';
 
 const drawnGround = (scene: Scene, inks: Inks): LayerSpecification[] => [
   ground.land(inks),
@@ -20,7 +19,8 @@ const drawnGround = (scene: Scene, inks: Inks): LayerSpecification[] => [
 const photographedGround = (scene: Scene, inks: Inks): LayerSpecification[] => [
   ground.imagery('imagery'),
   ground.shade(inks),
-  ...(scene.mapStyle === 'hybrid' ? [ground.coasts(inks)] : []),
+  // Coasts keep the land's shape once the imagery blurs.
+  { ...ground.coasts(inks), minzoom: 6 },
   ground.grid(inks, 0),
   ...(scene.imageryTileUrl ? [ground.imagery('configuredImagery')] : []),
 ];
@@ -32,9 +32,6 @@ export const buildStyle = (scene: Scene): StyleSpecification => {
     version: 8,
     transition: { duration: 0 },
     sources: buildSources(scene),
-    ...(scene.hasTerrain && {
-      terrain: { source: 'relief', exaggeration: chooseExaggeration(scene) },
-    }),
     layers: [
       ground.background(inks),
       ...(scene.mapStyle === 'standard' ? drawnGround : photographedGround)(scene, inks),

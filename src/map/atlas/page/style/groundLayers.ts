@@ -10,7 +10,8 @@ import type { Inks } from './inks';
 const FADE_FROM = 10.5;
 const FADE_TO = 12.5;
 const SHADE_TO = 10.5;
-const CLEAR = 'rgba(0, 0, 0, 0)';
+
+const clear = (color: string): string => `${color.slice(0, 7)}00`;
 
 const fadingFrom = (opacity: number) => byZoom([FADE_FROM, opacity], [FADE_TO, 0]);
 
@@ -55,7 +56,8 @@ export const shade = ({ shadow, highlight }: Inks): LayerSpecification => ({
       'interpolate',
       ['linear'],
       ['elevation'],
-      ...[0, shadow, FLAT_SHADE - 1, CLEAR, FLAT_SHADE + 2, CLEAR, FLAT_SHADE + 70, highlight],
+      ...[0, shadow, FLAT_SHADE - 1, clear(shadow)],
+      ...[FLAT_SHADE + 2, clear(highlight), FLAT_SHADE + 60, highlight],
     ],
   },
 });
@@ -71,7 +73,7 @@ export const slopes = ({ shadow, highlight }: Inks): LayerSpecification => ({
     'hillshade-illumination-anchor': 'map',
     'hillshade-shadow-color': shadow,
     'hillshade-highlight-color': highlight,
-    'hillshade-accent-color': CLEAR,
+    'hillshade-accent-color': clear(shadow),
   },
 });
 
@@ -93,7 +95,7 @@ export const inlandWaters = ({ water }: Inks): LayerSpecification[] => [
   },
 ];
 
-export const coasts = ({ shore }: Inks): LayerSpecification =>
+export const coasts = ({ shore }: Inks): LineLayerSpecification =>
   line('coasts', 'land', {
     'line-color': shore,
     'line-width': byZoom([1, 0.4], [8, 1]),
@@ -113,7 +115,7 @@ export const grid = (inks: Inks, farOpacity: number): LayerSpecification => ({
   type: 'background',
   minzoom: farOpacity > 0 ? 0 : 9,
   paint: {
-    'background-pattern': imageName('grid', inks.grid),
+    'background-pattern': imageName('grid', inks),
     'background-pattern-transition': { duration: 0 },
     'background-opacity': byZoom([9, farOpacity], [FADE_TO, 0.3]),
   },

@@ -1,10 +1,11 @@
 import type { Map as MapLibre } from 'maplibre-gl';
 
-import { PIN_SIZE } from '@/utils/mapLimits';
+import type { Inks } from './inks';
 
 const PIXEL_RATIO = 2;
 const GRID_SIZE = 128;
 const GRID_CELLS = 4;
+export const DOT_SIZE = 6;
 
 type Context = CanvasRenderingContext2D;
 
@@ -21,28 +22,30 @@ const DRAWINGS = {
     },
   },
   dot: {
-    size: 6,
+    size: DOT_SIZE,
     draw: (context: Context) => {
-      context.arc(3, 3, 2.5, 0, 2 * Math.PI);
+      context.arc(DOT_SIZE / 2, DOT_SIZE / 2, 2, 0, 2 * Math.PI);
       context.fill();
     },
   },
-  pinSpace: { size: PIN_SIZE, draw: () => {} },
 };
 
 type Drawing = keyof typeof DRAWINGS;
 
-/** An image's name says how to draw it, so no sprite is needed. */
-export const imageName = (drawing: Drawing, color = ''): string => `${drawing}|${color}`;
+export const imageName = (drawing: Drawing, inks: Inks): string => `${drawing} ${inks[drawing]}`;
 
-export const addImageOnDemand = (map: MapLibre, name: string): void => {
-  const [drawing, color = ''] = name.split('|');
-  const { size, draw } = DRAWINGS[drawing as Drawing];
-  const side = size * PIXEL_RATIO;
-  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  context.scale(PIXEL_RATIO, PIXEL_RATIO);
-  context.fillStyle = color;
-  draw(context);
-  map.addImage(name, context.getImageData(0, 0, side, side), { pixelRatio: PIXEL_RATIO });
+/** Draws the style's images in these colours, so that no sprite is needed. */
+export const addImages = (map: MapLibre, inks: Inks): void => {
+  for (const drawing of Object.keys(DRAWINGS) as Drawing[]) {
+    const name = imageName(drawing, inks);
+    if (map.hasImage(name)) continue;
+    const { size, draw } = DRAWINGS[drawing];
+    const side = size * PIXEL_RATIO;
+    const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
+    const context = canvas.getContext('2d', { willReadFrequently: true })!;
+    context.scale(PIXEL_RATIO, PIXEL_RATIO);
+    context.fillStyle = inks[drawing];
+    draw(context);
+    map.addImage(name, context.getImageData(0, 0, side, side), { pixelRatio: PIXEL_RATIO });
+  }
 };

@@ -2,17 +2,19 @@ import { PALETTES } from '@/theme/palette';
 
 import type { Scene } from './scene';
 
+// Shadow and highlight are #RRGGBBAA.
 const light = {
   water: PALETTES.light.card,
-  land: '#F3F4F8',
+  land: '#EEF0F7',
   shore: '#8FA5C6',
   border: '#8C86AC',
-  shadow: 'rgba(58, 70, 110, 0.62)',
-  highlight: 'rgba(255, 255, 255, 1)',
+  shadow: '#3C508299',
+  highlight: '#FFFFFFFF',
   grid: '#5F6878',
+  dot: '#6A7488',
   town: '#20252E',
   smallTown: PALETTES.light.muted,
-  halo: 'rgba(246, 247, 251, 0.9)',
+  halo: '#F6F7FBE6',
 };
 
 export type Inks = typeof light;
@@ -22,25 +24,27 @@ const dark: Inks = {
   land: '#323743',
   shore: '#4A6078',
   border: '#8A90AC',
-  shadow: 'rgba(8, 9, 16, 0.8)',
-  highlight: 'rgba(160, 182, 210, 0.5)',
+  shadow: '#0A0C14A6',
+  highlight: '#A0B6D252',
   grid: '#AAB4C4',
+  dot: '#9CA7B9',
   town: PALETTES.dark.muted,
   smallTown: '#C5CCD8',
-  halo: 'rgba(24, 26, 33, 0.85)',
+  halo: '#181A21D9',
 };
 
 const overImagery: Inks = {
   water: '#16305F',
   land: '#16305F',
-  shore: 'rgba(255, 255, 255, 0.45)',
+  shore: '#FFFFFF73',
   border: '#FFF3C4',
-  shadow: 'rgba(0, 0, 0, 0.6)',
-  highlight: 'rgba(255, 250, 235, 0.3)',
+  shadow: '#00000080',
+  highlight: '#FFFAEB38',
   grid: '#FFFFFF',
+  dot: '#FFFFFF',
   town: '#FFFFFF',
   smallTown: '#FFFFFF',
-  halo: 'rgba(0, 0, 0, 0.7)',
+  halo: '#000000B3',
 };
 
 /** The map's colours: shades of the app's palette, or ones that read on imagery. */

@@ -1,11 +1,14 @@
 import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
 
 import { ON_SWATCH, PALETTES, type Scheme } from '@/theme/palette';
+import { PIN_SIZE } from '@/utils/mapLimits';
 
 import { byZoom } from './byZoom';
-import { imageName } from './images';
+import { DOT_SIZE, imageName } from './images';
 import type { Inks } from './inks';
 
+// With no glyph server, labels use the device's fonts. The first name sets the weight.
+const FONTS = ['Medium', '-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Roboto'];
 const CITY = 500_000;
 const POPULATION: ExpressionSpecification = ['get', 'population'];
 
@@ -32,19 +35,19 @@ export const towns = (inks: Inks): LayerSpecification[] => [
     source: 'towns',
     layout: {
       'symbol-sort-key': ['-', 0, POPULATION],
-      'icon-image': imageName('dot', inks.smallTown),
+      'icon-image': imageName('dot', inks),
       'icon-optional': true,
       'text-field': ['get', 'name'],
-      // With no glyph server, these are the device's own fonts.
-      'text-font': ['Medium', 'system-ui'],
+      'text-font': FONTS,
       'text-size': byZoom([2, 11], [7, bySize(12, 15)], [12, bySize(15, 19)]),
-      'text-padding': 5,
+      'text-padding': 9,
       'text-justify': 'auto',
-      // Beside the dot if there is room; otherwise far enough to clear a pin on the town.
       'text-variable-anchor-offset': [
-        ...['left', [0.5, 0], 'right', [-0.5, 0]],
-        ...['top', [0, 2.5], 'bottom', [0, -2.5]],
-      ] as ['left', [number, number]],
+        'case',
+        ['get', 'isUnderPin'],
+        ['literal', ['top', [0, 2.3], 'bottom', [0, -2.3], 'left', [3, 0], 'right', [-3, 0]]],
+        ['literal', ['left', [0.45, 0], 'right', [-0.45, 0]]],
+      ],
     },
     paint: {
       'text-color': bySize(inks.smallTown, inks.town),
@@ -57,6 +60,12 @@ export const towns = (inks: Inks): LayerSpecification[] => [
     id: 'pinSpace',
     type: 'symbol',
     source: 'pins',
-    layout: { 'icon-image': imageName('pinSpace'), 'icon-allow-overlap': true, 'icon-padding': 0 },
+    layout: {
+      'icon-image': imageName('dot', inks),
+      'icon-size': PIN_SIZE / DOT_SIZE,
+      'icon-allow-overlap': true,
+      'icon-padding': 0,
+    },
+    paint: { 'icon-opacity': 0 },
   },
 ];

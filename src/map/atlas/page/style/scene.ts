@@ -1,4 +1,4 @@
-import type { Point } from '@/interfaces/geoInterfaces';
+import type { Camera, Point } from '@/interfaces/geoInterfaces';
 import type { MapStyle } from '@/interfaces/settingsInterfaces';
 
 import type { AtlasLook, AtlasSetup } from '../../atlasInterfaces';
@@ -9,5 +9,6 @@ export interface Scene extends AtlasLook, Pick<AtlasSetup, 'imageryTileUrl' | 't
   route: Point[];
   /** Town names keep clear of these. */
   pins: Point[];
-  hasTerrain: boolean;
+  /** Where the camera last came to rest. */
+  camera: Camera;
 }

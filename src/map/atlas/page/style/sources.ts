@@ -1,8 +1,11 @@
 import type { Feature, Geometry } from 'geojson';
 import type { SourceSpecification } from 'maplibre-gl';
 
-import type { Point } from '@/interfaces/geoInterfaces';
+import type { Point, Town } from '@/interfaces/geoInterfaces';
+import { distanceKm } from '@/utils/distance';
+import { PIN_SIZE } from '@/utils/mapLimits';
 
+import { metresPerPoint } from '../../scale';
 import { MAX_TILE_ZOOM, TILE_SIZE, type TileSet } from '../../tileSets';
 import { toLine, toPosition } from '../coordinates';
 import { TERRAIN_TILE_SIZE } from '../terrainTile';
@@ -23,6 +26,12 @@ const collection = (features: Feature[]): SourceSpecification => ({
   type: 'geojson',
   data: { type: 'FeatureCollection', features },
 });
+
+const townFeature = (town: Town, { pins, camera }: Scene): Feature => {
+  const reachKm = (0.7 * PIN_SIZE * metresPerPoint({ ...camera, lat: town.lat })) / 1000;
+  const isUnderPin = pins.some((pin) => distanceKm(pin, town) < reachKm);
+  return feature(pointAt(town), { name: town.name, population: town.population, isUnderPin });
+};
 
 const CONFIGURED_TERRAIN: SourceSpecification = {
   type: 'raster-dem',
@@ -61,9 +70,5 @@ export const buildSources = (scene: Scene): Record<string, SourceSpecification> 
       : [],
   ),
   pins: collection(scene.pins.map((pin) => feature(pointAt(pin)))),
-  towns: collection(
-    scene.towns.map(({ name, population, ...town }) =>
-      feature(pointAt(town), { name, population }),
-    ),
-  ),
+  towns: collection(scene.towns.map((town) => townFeature(town, scene))),
 });
