@@ -1,6 +1,7 @@
-// Rebuilds assets/atlas. docs/atlas.md says where the source files come from.
+// Rebuilds assets/atlas, all but the towns. docs/atlas.md says where the source files come from.
 import { parseArgs } from 'node:util';
 
+import { buildGrid } from './buildGrid.mjs';
 import { buildIcons } from './buildIcons.mjs';
 import { buildImagery } from './buildImagery.mjs';
 import { buildOutlines } from './buildOutlines.mjs';
@@ -12,6 +13,7 @@ const { relief, shade, imagery } = parseArgs({
   options: { relief: file, shade: file, imagery: file },
 }).values;
 
+buildGrid();
 buildIcons();
 await buildOutlines();
 if (relief) await buildRelief(relief);

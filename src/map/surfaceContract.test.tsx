@@ -1,6 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef, useLayoutEffect } from 'react';
 
+import { atlasDriver } from '../../test/map/atlasDriver';
 import {
   LISBON,
   near,
@@ -16,6 +17,7 @@ import { yandexDriver } from '../../test/map/yandexDriver';
 const DRIVERS = [
   ['the recording stand-in', recordingDriver],
   ['Yandex', yandexDriver],
+  ['the atlas', atlasDriver],
 ];
 
 const createHandlers = () => ({

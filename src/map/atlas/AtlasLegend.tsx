@@ -26,17 +26,17 @@ const AtlasLegend = ({ camera, mapStyle, mode, bottomInset, units }: Props) => {
   const isInteractive = mode === 'interactive';
   const hasImagery = mapStyle !== 'standard';
   const isCoarse = hasImagery && !imageryTileUrl && camera.zoom >= COARSE_IMAGERY_ZOOM;
+  const sources = hasImagery ? 'imagery' : 'drawn';
   const credits = [
-    t(isInteractive ? `surface.credits.${mapStyle}` : 'surface.credits.compact'),
+    t(`surface.credits.${isInteractive ? sources : 'compact'}`),
     hasImagery && imageryCredit,
     terrainCredit,
   ];
 
   return (
     <View
-      pointerEvents="none"
       className={`absolute left-0 right-[72px] items-start gap-2 ${isInteractive ? 'p-2' : 'p-1'}`}
-      style={{ bottom: bottomInset }}
+      style={{ bottom: bottomInset, pointerEvents: 'none' }}
     >
       {isInteractive && isCoarse && <CoarseImageryHint />}
       <View className="max-w-full gap-0.5 rounded-md bg-page px-1.5 py-0.5 opacity-90">

@@ -72,7 +72,7 @@ const AtlasSurface = ({
   }
 
   return (
-    <View className="flex-1" pointerEvents={mode === 'interactive' ? 'auto' : 'none'}>
+    <View className="flex-1" style={{ pointerEvents: mode === 'interactive' ? 'auto' : 'none' }}>
       <AtlasPage
         ref={page}
         dom={WEB_VIEW}

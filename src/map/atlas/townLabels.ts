@@ -9,7 +9,7 @@ const REACH = 1500;
 /** Only the largest town in a square of this many points is named. */
 const CELL = 64;
 
-const smallestNamed = (zoom: number): number => 6e6 / 2.5 ** zoom;
+const smallestNamed = (zoom: number): number => 6e6 / 2.2 ** zoom;
 
 /** The few towns worth naming around a camera. `towns` is largest first. */
 export const pickTownLabels = (towns: Town[], camera: Camera): Town[] => {

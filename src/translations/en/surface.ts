@@ -10,9 +10,8 @@ export default {
     ft: '{{amount}} ft',
   },
   credits: {
-    standard: '© GeoNames · Natural Earth · NOAA',
-    satellite: 'NASA · Natural Earth · NOAA · © GeoNames',
-    hybrid: 'NASA · Natural Earth · NOAA · © GeoNames',
+    drawn: '© GeoNames · Natural Earth · NOAA',
+    imagery: '© GeoNames · NASA · Natural Earth · NOAA',
     compact: '© GeoNames',
   },
 } as const;

@@ -65,6 +65,7 @@ export const createAtlas = (
     setStyle: (mapStyle) => paint({ mapStyle }),
     drawRoute: (route) => paint({ route }),
     setCamera: (camera, durationMs) => {
+      paint({ camera });
       if (durationMs) map.easeTo({ ...toCameraOptions(camera), duration: durationMs });
       else map.jumpTo(toCameraOptions(camera));
     },

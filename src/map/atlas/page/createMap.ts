@@ -5,6 +5,7 @@ import { MAX_TILT, MAX_ZOOM, MIN_ZOOM } from '@/utils/mapLimits';
 
 import type { AtlasSetup } from '../atlasInterfaces';
 import { toCameraOptions } from './coordinates';
+import { drawPastFailedTiles } from './failedTiles';
 import worker from './worker.generated.json';
 
 const MAX_PIXEL_RATIO = 2;
@@ -39,6 +40,8 @@ export const createMap = (container: HTMLElement, setup: AtlasSetup): MapLibre =
   });
   observer.observe(container);
   map.on('remove', () => observer.disconnect());
+
+  drawPastFailedTiles(map);
 
   // For the browser tests: the map itself, and whether it has finished drawing.
   Object.assign(container, { map });

@@ -1,9 +1,9 @@
 import type { Map as MapLibre } from 'maplibre-gl';
 
 import { buildStyle } from './style/buildStyle';
-import { addImages } from './style/images';
 import { chooseInks } from './style/inks';
 import type { Scene } from './style/scene';
+import { addTownDot } from './style/townDot';
 import { updateTerrain } from './terrain';
 
 /** Keeps the map's style in step with a scene. Changes made together are drawn together. */
@@ -17,10 +17,11 @@ export const createPainter = (map: MapLibre, firstScene: Scene) => {
     const inks = chooseInks(scene);
     // A tilted view of the whole world reaches past the poles.
     map.getContainer().style.background = inks.water;
-    addImages(map, inks);
+    addTownDot(map, inks.dot);
     // MapLibre applies only what differs, but fails on a change of terrain.
     map.setStyle({ ...buildStyle(scene), terrain: map.getTerrain() ?? undefined });
     updateTerrain(map, scene);
+    map.triggerRepaint();
   };
 
   const drawSoon = () => {
@@ -31,6 +32,10 @@ export const createPainter = (map: MapLibre, firstScene: Scene) => {
   map.once('style.load', () => {
     isLoaded = true;
     draw();
+    // Under terrain, far tiles would be of a lower zoom, and their squares would not meet.
+    const grid = map.getSource('grid');
+    if (grid) grid.calculateTileZoom = (zoom) => zoom;
+    map.on('render', () => updateTerrain(map, scene));
   });
   map.on('remove', () => cancelAnimationFrame(frame));
 

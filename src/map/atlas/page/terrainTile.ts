@@ -1,4 +1,5 @@
 import { fromTerrarium, MAX_TILE_ZOOM, TILE_SIZE, toTerrarium } from '../tileSets';
+import { createCanvas } from './canvas';
 
 /** Neighbouring terrain tiles must be of one size, wherever they came from. */
 export const TERRAIN_TILE_SIZE = 256;
@@ -11,8 +12,7 @@ interface Tile {
 }
 
 const decode = async (file: Blob, size: number): Promise<ImageData> => {
-  const canvas = Object.assign(document.createElement('canvas'), { width: size, height: size });
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
+  const context = createCanvas(size);
   // Blending the colours of two heights does not give the height between them.
   context.imageSmoothingEnabled = false;
   context.drawImage(await createImageBitmap(file), 0, 0, size, size);

@@ -1,22 +1,29 @@
 import { addProtocol } from 'maplibre-gl/dist/maplibre-gl-csp';
 
+import grid from '../../../../assets/atlas/grid.json';
 import type { TileReader, TileSet } from '../tileSets';
 import { loadTerrainTile } from './terrainTile';
 
 export const bundledTiles = (set: TileSet): string[] => [`bundled://${set}/{z}/{x}/{y}`];
 
+export const GRID_TILES = ['grid://{z}/{x}/{y}'];
+
 export const CONFIGURED_TERRAIN_TILES = ['terrain://{z}/{x}/{y}'];
 
 const pathOf = (url: string): string[] => url.split('/').slice(2);
 
+const toBytes = (base64: string): ArrayBuffer => {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes.buffer;
+};
+
 /** Tiles come from the app, since a phone's web view may not read files. */
 export const serveTiles = (readTile: TileReader, terrainTileUrl?: string): void => {
-  const readBytes = async (set: TileSet, key: string): Promise<ArrayBuffer> => {
-    const binary = atob((await readTile(set, key)) ?? '');
-    const bytes = new Uint8Array(binary.length);
-    for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
-    return bytes.buffer;
-  };
+  const readBytes = async (set: TileSet, key: string) => toBytes((await readTile(set, key)) ?? '');
+
+  addProtocol('grid', async () => ({ data: toBytes(grid.tile) }));
 
   addProtocol('bundled', async ({ url }) => {
     const [set, ...tile] = pathOf(url);

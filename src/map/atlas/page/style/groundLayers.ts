@@ -1,8 +1,11 @@
-import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
 
 import { FLAT_SHADE } from '../../tileSets';
 import { byZoom } from './byZoom';
-import { imageName } from './images';
 import type { Inks } from './inks';
 
 // Outlines are right to about a kilometre. Closer in they would put people in the sea, so the
@@ -10,6 +13,9 @@ import type { Inks } from './inks';
 const FADE_FROM = 10.5;
 const FADE_TO = 12.5;
 const SHADE_TO = 10.5;
+const GRID_FROM = 9;
+
+const IS_MAJOR: ExpressionSpecification = ['get', 'isMajor'];
 
 const clear = (color: string): string => `${color.slice(0, 7)}00`;
 
@@ -57,7 +63,7 @@ export const shade = ({ shadow, highlight }: Inks): LayerSpecification => ({
       ['linear'],
       ['elevation'],
       ...[0, shadow, FLAT_SHADE - 1, clear(shadow)],
-      ...[FLAT_SHADE + 2, clear(highlight), FLAT_SHADE + 60, highlight],
+      ...[FLAT_SHADE + 2, clear(highlight), 255, highlight],
     ],
   },
 });
@@ -112,11 +118,16 @@ export const borders = ({ border }: Inks): LayerSpecification =>
 /** `farOpacity` is its strength while there is geography to look at. */
 export const grid = (inks: Inks, farOpacity: number): LayerSpecification => ({
   id: 'grid',
-  type: 'background',
-  minzoom: farOpacity > 0 ? 0 : 9,
+  type: 'line',
+  source: 'grid',
+  'source-layer': 'grid',
+  minzoom: farOpacity > 0 ? 0 : GRID_FROM,
+  filter: ['any', IS_MAJOR, ['>=', ['zoom'], GRID_FROM]],
   paint: {
-    'background-pattern': imageName('grid', inks),
-    'background-pattern-transition': { duration: 0 },
-    'background-opacity': byZoom([9, farOpacity], [FADE_TO, 0.3]),
+    'line-color': inks.grid,
+    'line-opacity': byZoom(
+      [GRID_FROM, ['case', IS_MAJOR, farOpacity, 0]],
+      [FADE_TO, ['case', IS_MAJOR, 0.32, 0.13]],
+    ),
   },
 });

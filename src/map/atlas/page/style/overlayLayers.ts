@@ -4,8 +4,8 @@ import { ON_SWATCH, PALETTES, type Scheme } from '@/theme/palette';
 import { PIN_SIZE } from '@/utils/mapLimits';
 
 import { byZoom } from './byZoom';
-import { DOT_SIZE, imageName } from './images';
 import type { Inks } from './inks';
+import { DOT_SIZE } from './townDot';
 
 // With no glyph server, labels use the device's fonts. The first name sets the weight.
 const FONTS = ['Medium', '-apple-system', 'BlinkMacSystemFont', 'Segoe UI', 'Roboto'];
@@ -35,18 +35,19 @@ export const towns = (inks: Inks): LayerSpecification[] => [
     source: 'towns',
     layout: {
       'symbol-sort-key': ['-', 0, POPULATION],
-      'icon-image': imageName('dot', inks),
+      'icon-image': inks.dot,
       'icon-optional': true,
       'text-field': ['get', 'name'],
       'text-font': FONTS,
       'text-size': byZoom([2, 11], [7, bySize(12, 15)], [12, bySize(15, 19)]),
-      'text-padding': 9,
+      // The padding also parts the name from its dot.
+      'text-padding': 8,
       'text-justify': 'auto',
       'text-variable-anchor-offset': [
         'case',
         ['get', 'isUnderPin'],
-        ['literal', ['top', [0, 2.3], 'bottom', [0, -2.3], 'left', [3, 0], 'right', [-3, 0]]],
-        ['literal', ['left', [0.45, 0], 'right', [-0.45, 0]]],
+        ['literal', ['top', [0, 2.1], 'bottom', [0, -2.1], 'left', [2.4, 0], 'right', [-2.4, 0]]],
+        ['literal', ['left', [0, 0], 'right', [0, 0]]],
       ],
     },
     paint: {
@@ -61,7 +62,7 @@ export const towns = (inks: Inks): LayerSpecification[] => [
     type: 'symbol',
     source: 'pins',
     layout: {
-      'icon-image': imageName('dot', inks),
+      'icon-image': inks.dot,
       'icon-size': PIN_SIZE / DOT_SIZE,
       'icon-allow-overlap': true,
       'icon-padding': 0,

@@ -9,6 +9,6 @@ export interface Scene extends AtlasLook, Pick<AtlasSetup, 'imageryTileUrl' | 't
   route: Point[];
   /** Town names keep clear of these. */
   pins: Point[];
-  /** Where the camera last came to rest. */
+  /** Where the camera rests, or is heading. */
   camera: Camera;
 }

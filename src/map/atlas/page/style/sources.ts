@@ -1,7 +1,7 @@
 import type { Feature, Geometry } from 'geojson';
 import type { SourceSpecification } from 'maplibre-gl';
 
-import type { Point, Town } from '@/interfaces/geoInterfaces';
+import type { Point } from '@/interfaces/geoInterfaces';
 import { distanceKm } from '@/utils/distance';
 import { PIN_SIZE } from '@/utils/mapLimits';
 
@@ -9,8 +9,10 @@ import { metresPerPoint } from '../../scale';
 import { MAX_TILE_ZOOM, TILE_SIZE, type TileSet } from '../../tileSets';
 import { toLine, toPosition } from '../coordinates';
 import { TERRAIN_TILE_SIZE } from '../terrainTile';
-import { bundledTiles, CONFIGURED_TERRAIN_TILES } from '../tileProtocols';
+import { bundledTiles, CONFIGURED_TERRAIN_TILES, GRID_TILES } from '../tileProtocols';
 import type { Scene } from './scene';
+
+const MOVED_NAMES_ZOOM = 4;
 
 const bundled = (set: TileSet) => ({ tiles: bundledTiles(set), maxzoom: MAX_TILE_ZOOM[set] });
 
@@ -27,10 +29,20 @@ const collection = (features: Feature[]): SourceSpecification => ({
   data: { type: 'FeatureCollection', features },
 });
 
-const townFeature = (town: Town, { pins, camera }: Scene): Feature => {
-  const reachKm = (0.7 * PIN_SIZE * metresPerPoint({ ...camera, lat: town.lat })) / 1000;
-  const isUnderPin = pins.some((pin) => distanceKm(pin, town) < reachKm);
-  return feature(pointAt(town), { name: town.name, population: town.population, isUnderPin });
+/** The largest town under each pin has its name moved clear; from far off that would mislead. */
+const townFeatures = ({ towns, pins, camera }: Scene): Feature[] => {
+  const findTownUnder = (pin: Point) => {
+    const reachKm = (0.7 * PIN_SIZE * metresPerPoint({ ...camera, lat: pin.lat })) / 1000;
+    return towns.find((town) => distanceKm(pin, town) < reachKm);
+  };
+  const covered = new Set(camera.zoom >= MOVED_NAMES_ZOOM ? pins.map(findTownUnder) : []);
+  return towns.map((town) =>
+    feature(pointAt(town), {
+      name: town.name,
+      population: town.population,
+      isUnderPin: covered.has(town),
+    }),
+  );
 };
 
 const CONFIGURED_TERRAIN: SourceSpecification = {
@@ -41,10 +53,13 @@ const CONFIGURED_TERRAIN: SourceSpecification = {
   maxzoom: 14,
 };
 
-/** A source that no layer draws loads nothing. */
+/**
+ * A source that no layer draws loads nothing. Tiles are declared at half their size, for sharper
+ * pictures and, under terrain, less drawing off the screen.
+ */
 export const buildSources = (scene: Scene): Record<string, SourceSpecification> => ({
+  grid: { type: 'vector', tiles: GRID_TILES },
   outlines: { type: 'vector', ...bundled('outlines') },
-  // Half their real size, so that a dense screen gets the next zoom's detail.
   imagery: { type: 'raster', ...bundled('imagery'), tileSize: TILE_SIZE / 2 },
   // Read as if its greys were heights, which lets a colour ramp tint them.
   shade: {
@@ -59,7 +74,7 @@ export const buildSources = (scene: Scene): Record<string, SourceSpecification> 
   },
   relief: scene.terrainTileUrl
     ? CONFIGURED_TERRAIN
-    : { type: 'raster-dem', ...bundled('relief'), encoding: 'terrarium' },
+    : { type: 'raster-dem', ...bundled('relief'), tileSize: TILE_SIZE / 2, encoding: 'terrarium' },
   ...(scene.terrainTileUrl && { slopes: CONFIGURED_TERRAIN }),
   ...(scene.imageryTileUrl && {
     configuredImagery: { type: 'raster', tiles: [scene.imageryTileUrl], tileSize: 256 },
@@ -70,5 +85,5 @@ export const buildSources = (scene: Scene): Record<string, SourceSpecification> 
       : [],
   ),
   pins: collection(scene.pins.map((pin) => feature(pointAt(pin)))),
-  towns: collection(scene.towns.map((town) => townFeature(town, scene))),
+  towns: collection(townFeatures(scene)),
 });

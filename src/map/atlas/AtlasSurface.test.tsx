@@ -1,0 +1,48 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+
+import { OVER_LISBON } from '../../../test/map/mapFixtures';
+import AtlasSurface from './AtlasSurface';
+
+jest.mock('./page/AtlasPage', () => 'AtlasPage');
+jest.mock('@/config/appConfig', () => ({
+  getAppConfig: () => ({ imageryTileUrl: 'tiles', imageryCredit: '© Sample Imagery' }),
+}));
+jest.mock('@/device/photoStore', () => ({
+  photoStore: { readThumbnail: () => Promise.reject(new Error('Gone')) },
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const mount = (props) => {
+  const ref = createRef();
+  const initialCamera = { ...OVER_LISBON, zoom: 7.5 };
+  render(<AtlasSurface ref={ref} initialCamera={initialCamera} scheme="light" {...props} />);
+  return { map: ref.current, page: screen.UNSAFE_getByType('AtlasPage').props };
+};
+
+test('the legend follows the camera', async () => {
+  const { page } = mount({ units: 'mi' });
+  expect(screen.getByText('20 mi')).toBeOnTheScreen();
+  act(() => page.onRegionChange({ ...OVER_LISBON, zoom: 14 }));
+  expect(await screen.findByText('Near Lisbon', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  expect(screen.getByText('1000 ft')).toBeOnTheScreen();
+});
+
+test('imagery is credited while it shows', () => {
+  const { map } = mount();
+  expect(screen.queryByText(/NASA|Sample Imagery/)).toBeNull();
+  act(() => map.setStyle('satellite'));
+  expect(screen.getByText(/NASA.*Sample Imagery/)).toBeOnTheScreen();
+});
+
+test('a lost photo is no error', async () => {
+  expect(await mount().page.readPhoto('lost.jpg')).toBeNull();
+});
+
+test('without WebGL it says so', () => {
+  const { page } = mount();
+  act(() => page.onUnavailable());
+  expect(screen.getByText(/needs WebGL/)).toBeOnTheScreen();
+});
