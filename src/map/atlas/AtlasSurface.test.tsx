@@ -12,7 +12,7 @@ jest.mock('@/device/photoStore', () => ({
   photoStore: { readThumbnail: () => Promise.reject(new Error('Gone')) },
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 const mount = (props) => {

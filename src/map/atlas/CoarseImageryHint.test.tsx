@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import CoarseImageryHint from './CoarseImageryHint';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.useFakeTimers();
 
