@@ -49,7 +49,7 @@ module.exports = defineConfig([
   },
   {
     files: WITHOUT_REACT.map((layer) => `src/${layer}/**`),
-    rules: { 'no-restricted-imports': ['error', 'react', 'zustand'] },
+    rules: { 'no-restricted-imports': ['error', 'react', 'zustand', 'zustand/react'] },
   },
   {
     files: ['*.js', '{scripts,plugins,bench,e2e,test}/**', '**/*.test.*'],

@@ -21,4 +21,4 @@ if (sampleSize) {
       : context.resolveRequest(context, name, platform);
 }
 
-module.exports = withNativeWind(config, { input: './global.css' });
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -17,6 +17,9 @@ export type PinFace =
   /** A chosen point that is not a record. It takes no presses. */
   | { kind: 'target' };
 
+/** The faces of contacts and places. */
+export type RecordFace = Extract<PinFace, { color: string }>;
+
 /** A marker, centred on its point. */
 export interface MapPin extends Point {
   id: string;
@@ -37,6 +40,8 @@ export interface MapCommands {
   /** An empty list clears the line. */
   drawRoute(points: Point[]): void;
 }
+
+export type MapHandle = Pick<MapCommands, 'setCamera'>;
 
 export interface MapEvents {
   onPress?(point: Point): void;
@@ -63,7 +68,7 @@ export interface SurfaceProps extends MapEvents, MapLook {
 }
 
 export interface MapViewProps extends MapEvents, MapLook {
-  ref?: Ref<Pick<MapCommands, 'setCamera'>>;
+  ref?: Ref<MapHandle>;
   initialCamera: Camera;
   /** Where a surface that has streets starts instead, such as close in on a preview's pin. */
   streetZoom?: number;

@@ -2,6 +2,8 @@ import type { Point } from '@/interfaces/geoInterfaces';
 import type { Units } from '@/interfaces/settingsInterfaces';
 
 export const EARTH_RADIUS_KM = 6371;
+export const RADII_KM = [1, 5, 25, 100];
+export const DEFAULT_RADIUS_KM = 25;
 const MILES_PER_KM = 0.621371;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
@@ -22,6 +24,10 @@ export const formatDistance = (km: number, units: Units): string => {
   const tenths = amount.toFixed(1);
   return `${Number(tenths) < 10 ? tenths : Math.round(amount)} ${units}`;
 };
+
+/** A radius is the same in both units; in kilometres it is a whole number. */
+export const formatRadius = (km: number, units: Units): string =>
+  units === 'km' ? `${km} km` : formatDistance(km, units);
 
 /** The point on the unit sphere. Straight-line order there is great-circle order on Earth. */
 export const toUnitVector = ({ lat, lon }: Point): [x: number, y: number, z: number] => [

@@ -1,3 +1,9 @@
+import calls from './calls';
+import common from './common';
+import map from './map';
+import problems from './problems';
+import records from './records';
+import settings from './settings';
 import surface from './surface';
 
-export default { surface } as const;
+export default { ...common, ...problems, ...records, ...calls, ...map, ...settings, surface };

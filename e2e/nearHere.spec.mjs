@@ -1,0 +1,31 @@
+import { expect, test } from '@playwright/test';
+
+import { drive } from './app.mjs';
+
+const HOMES = {
+  Ana: '38.7167, -9.1333',
+  Bruno: '38.8010, -9.3783',
+  Carla: '38.6979, -9.4215',
+  Duarte: '41.1496, -8.6110',
+};
+
+test('who is near a town, and what was last said', async ({ page }) => {
+  const app = drive(page);
+  await page.goto('/');
+  for (const [name, Location] of Object.entries(HOMES)) {
+    await app.addContact(name, { Location });
+    await app.logCall(`Said to ${name}`);
+    await app.press('Back');
+  }
+  await app.tab('Map');
+  await app.field('Search').fill('lisbon');
+  await app.press('Lisbon, Portugal');
+  await app.press("Who's near");
+  await app.press('25 km');
+  await expect(app.button(/Said to/)).toHaveText([
+    /Said to Ana/,
+    /23 km from Lisbon.*Said to Bruno/,
+  ]);
+  await app.press('100 km');
+  await expect(app.button(/Said to/)).toHaveText([/Ana/, /Bruno/, /Carla/]);
+});

@@ -1,0 +1,3 @@
+import { sampleLibrary } from './sampleLibrary';
+
+export const LIBRARY = sampleLibrary('large');

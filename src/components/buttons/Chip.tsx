@@ -1,0 +1,59 @@
+import { Pressable, View } from 'react-native';
+
+import { useTheme } from '@/theme/useTheme';
+
+import AppText from '../base/AppText';
+import Icon, { type IconName } from '../base/Icon';
+import { selectionProps } from './selectionProps';
+
+export interface ChipProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  /** A group's colour, shown as a dot. */
+  color?: string;
+  isSelected?: boolean;
+  disabled?: boolean;
+  /** A chip that opens a choice, rather than being one. */
+  opensMenu?: boolean;
+}
+
+const Chip = ({ label, onPress, icon, color, isSelected, disabled, opensMenu }: ChipProps) => {
+  const { palette } = useTheme();
+  const ink = isSelected ? palette.onAccent : palette.ink;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...(opensMenu ? {} : selectionProps(isSelected))}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-11 max-w-full justify-center active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
+    >
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 shadow-sm ${
+          isSelected ? 'bg-accent' : 'bg-card'
+        }`}
+      >
+        {icon && <Icon name={icon} size={18} color={ink} />}
+        {color && (
+          <View
+            className="h-3 w-3 rounded-full border border-white"
+            style={{ backgroundColor: color }}
+          />
+        )}
+        <AppText
+          variant={isSelected ? 'onAccent' : 'strong'}
+          className="shrink"
+          style={{ fontSize: 14 }}
+          numberOfLines={1}
+        >
+          {label}
+        </AppText>
+        {opensMenu && <Icon name="menu-down" size={18} color={ink} />}
+      </View>
+    </Pressable>
+  );
+};
+
+export default Chip;

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { CallSummary } from '@/interfaces/queryInterfaces';
+import { openDueAt } from '@/services/forms/callForm';
+import { useNow } from '@/stores/clockStore';
+import { formatMoment, formatTime } from '@/utils/dates';
+import { snippetOf } from '@/utils/searchWords';
+
+import AppText from '../base/AppText';
+import Icon from '../base/Icon';
+import { callerOf, describeCall, DIRECTION_ICONS } from './callLabels';
+import Excerpt from './Excerpt';
+import FollowUpLine from './FollowUpLine';
+import ItemCard from './ItemCard';
+
+interface Props {
+  call: CallSummary;
+  onPress(call: CallSummary): void;
+  search?: string;
+  /** For a call that is not under its day's title. */
+  showsDay?: boolean;
+}
+
+const CallCard = ({ call, onPress, search = '', showsDay }: Props) => {
+  const now = useNow();
+  const dueAt = openDueAt(call);
+  return (
+    <ItemCard
+      emblem={
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-page">
+          <Icon name={DIRECTION_ICONS[call.direction]} />
+        </View>
+      }
+      title={callerOf(call)}
+      subtitle={describeCall(call)}
+      aside={
+        <AppText variant="detail">
+          {showsDay ? formatMoment(call.startedAt, now) : formatTime(call.startedAt)}
+        </AppText>
+      }
+      onPress={() => onPress(call)}
+    >
+      <Excerpt text={(search && snippetOf(call.note, search)) || call.note} />
+      {dueAt && <FollowUpLine dueAt={dueAt} />}
+    </ItemCard>
+  );
+};
+
+export default memo(CallCard);

@@ -1,0 +1,29 @@
+import { Text, View } from 'react-native';
+
+import type { RecordFace } from '@/interfaces/mapInterfaces';
+import { ON_SWATCH } from '@/theme/palette';
+
+import Icon from '../base/Icon';
+import Photo from '../base/Photo';
+
+/** A record's round picture, the same as on its pin. */
+const Emblem = ({ face, size = 44 }: { face: RecordFace; size?: number }) => (
+  <View
+    aria-hidden
+    className="items-center justify-center overflow-hidden rounded-full"
+    style={{ width: size, height: size, backgroundColor: face.color }}
+  >
+    {face.kind === 'photo' && <Photo photo={{ name: face.photo }} />}
+    {face.kind === 'icon' && <Icon name={face.icon} size={size / 2} color={ON_SWATCH} />}
+    {face.kind === 'initials' && (
+      <Text
+        allowFontScaling={false}
+        style={{ color: ON_SWATCH, fontSize: size * 0.38, fontWeight: 'bold' }}
+      >
+        {face.text}
+      </Text>
+    )}
+  </View>
+);
+
+export default Emblem;

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { useNow } from '@/stores/clockStore';
+import { describeFollowUp, isDue } from '@/utils/dates';
+
+import AppText from '../base/AppText';
+import Icon from '../base/Icon';
+
+/** The bell, and when an open follow-up is due. */
+const FollowUpLine = ({ dueAt }: { dueAt: string }) => {
+  const now = useNow();
+  const isOverdue = isDue(dueAt, now);
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={isOverdue ? 'bell-ring' : 'bell-outline'} size={16} />
+      <AppText variant="detail" className={`shrink ${isOverdue ? 'font-bold' : ''}`}>
+        {describeFollowUp(dueAt, now)}
+      </AppText>
+    </View>
+  );
+};
+
+export default FollowUpLine;

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import AppText from '../base/AppText';
+import Icon, { type IconName } from '../base/Icon';
+import { selectionProps } from '../buttons/selectionProps';
+
+interface Props {
+  icon: IconName;
+  iconColor?: string;
+  label: string;
+  detail?: string | null;
+  /** Text at the row's end. */
+  value?: string;
+  /** A control at the row's end. */
+  children?: ReactNode;
+  onPress?(): void;
+  /** Makes the row one of a choice, with a tick in place of the chevron. */
+  isSelected?: boolean;
+}
+
+const ROW = 'min-h-12 flex-row items-center gap-3 py-2';
+
+const SectionRow = ({
+  icon,
+  iconColor,
+  label,
+  detail,
+  value,
+  children,
+  onPress,
+  isSelected,
+}: Props) => {
+  const content = (
+    <>
+      <Icon name={icon} color={iconColor} />
+      <View className="flex-1">
+        <AppText variant="strong">{label}</AppText>
+        {!!detail && (
+          <AppText variant="detail" numberOfLines={4}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && <AppText className="max-w-[60%] text-right">{value}</AppText>}
+      {children}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      {...selectionProps(isSelected)}
+      onPress={() => onPress()}
+      className={`${ROW} active:opacity-50`}
+    >
+      {content}
+      {isSelected !== false && <Icon name={isSelected ? 'check-bold' : 'chevron-right'} />}
+    </Pressable>
+  );
+};
+
+export default SectionRow;

@@ -1,0 +1,24 @@
+import type { CallSummary } from '@/interfaces/queryInterfaces';
+import type { CallDirection, CallEntry } from '@/interfaces/recordInterfaces';
+import { t } from '@/translations/i18n';
+import { formatDuration } from '@/utils/duration';
+import { joinDetails } from '@/utils/text';
+
+import type { IconName } from '../base/Icon';
+
+export const DIRECTION_ICONS: Record<CallDirection, IconName> = {
+  outgoing: 'phone-outgoing',
+  incoming: 'phone-incoming',
+  missed: 'phone-missed',
+};
+
+export const callerOf = (call: CallSummary): string =>
+  call.contactName ?? (call.number || t('calls.unknownNumber'));
+
+/** "Outgoing · 4:30 · Answered" */
+export const describeCall = ({ direction, durationSec, outcome }: CallEntry): string =>
+  joinDetails(
+    t(`calls.directions.${direction}`),
+    direction !== 'missed' && formatDuration(durationSec),
+    outcome && t(`calls.outcomes.${outcome}`),
+  );

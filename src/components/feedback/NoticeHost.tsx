@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useOpenQuestion } from '@/stores/dialogStore';
+import type { NoticeAction } from '@/stores/notices';
+
+import Banner from './Banner';
+import QuestionDialog from './QuestionDialog';
+
+const TOASTS: ToastConfig = {
+  notice: ({
+    isVisible,
+    text1 = '',
+    props,
+    hide,
+  }: ToastConfigParams<{ action?: NoticeAction }>) => {
+    const action = props.action && {
+      label: props.action.label,
+      onPress: () => {
+        hide();
+        props.action?.onPress();
+      },
+    };
+    return (
+      isVisible && (
+        <View className="w-11/12 max-w-md rounded-lg bg-card shadow-md">
+          <Banner message={text1} action={action} />
+        </View>
+      )
+    );
+  },
+};
+
+/** Shows the open question and the current toast. */
+const NoticeHost = () => {
+  const question = useOpenQuestion();
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      {question && <QuestionDialog {...question} />}
+      <Toast type="notice" config={TOASTS} topOffset={top + 64} />
+    </>
+  );
+};
+
+export default NoticeHost;

@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import type { SyntheticEvent } from 'react';
+
+import { useTheme } from '@/theme/useTheme';
+
+import type { DateInputProps } from './dateInputInterfaces';
+
+const DateInput = ({ label, mode, value, onChange }: DateInputProps) => {
+  const { scheme } = useTheme();
+  const shown = value && mode === 'datetime' ? format(value, "yyyy-MM-dd'T'HH:mm") : (value ?? '');
+
+  const read = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void => {
+    if (!input.value) onChange(input.validity.badInput ? '' : null);
+    else if (input.value !== shown) {
+      onChange(mode === 'date' ? input.value : new Date(input.value).toISOString());
+    }
+  };
+
+  return (
+    <input
+      aria-label={label}
+      type={mode === 'date' ? 'date' : 'datetime-local'}
+      max={mode === 'date' ? '9999-12-31' : '9999-12-31T23:59'}
+      value={shown}
+      onChange={read}
+      // A half-typed date fires no change.
+      onBlur={read}
+      style={{ colorScheme: scheme, fontFamily: 'system-ui' }}
+      className="min-h-12 min-w-0 flex-1 rounded-xl border-2 border-solid border-card bg-card px-3 text-base text-ink outline-none focus:border-accent"
+    />
+  );
+};
+
+export default DateInput;

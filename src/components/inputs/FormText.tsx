@@ -1,0 +1,19 @@
+import { useController } from 'react-hook-form';
+
+import Labelled from './Labelled';
+import TextBox, { type TextBoxProps } from './TextBox';
+
+/** A labelled text field of the form around it. */
+const FormText = ({ name, ...props }: TextBoxProps & { name: string }) => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  return (
+    <Labelled label={props.label} error={fieldState.error?.message}>
+      <TextBox ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} {...props} />
+    </Labelled>
+  );
+};
+
+export default FormText;

@@ -1,0 +1,41 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '@/theme/useTheme';
+
+import Icon, { type IconName } from '../base/Icon';
+
+export interface TextBoxProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  /** A button inside the box's right end. */
+  accessory?: ReactNode;
+}
+
+const TextBox = ({ label, icon, accessory, className = '', ...props }: TextBoxProps) => {
+  const { palette, scheme } = useTheme();
+  return (
+    <View className="justify-center">
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.muted}
+        keyboardAppearance={scheme}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent web:outline-none ${
+          props.multiline ? 'min-h-28' : 'min-h-12'
+        } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'} ${className}`}
+        {...props}
+      />
+      {icon && (
+        <View className="pointer-events-none absolute left-3">
+          <Icon name={icon} />
+        </View>
+      )}
+      {accessory && <View className="absolute right-0.5">{accessory}</View>}
+    </View>
+  );
+};
+
+export default TextBox;

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { t } from '@/translations/i18n';
+
+import AppText from '../base/AppText';
+import IconButton from '../buttons/IconButton';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  /** Shown before the title. */
+  children?: ReactNode;
+  onClose(): void;
+}
+
+const SheetHeader = ({ title, subtitle, children, onClose }: Props) => (
+  <View className="flex-row items-center gap-3 py-3 pl-4 pr-2">
+    {children}
+    <View className="flex-1">
+      <AppText variant="title" numberOfLines={2}>
+        {title}
+      </AppText>
+      {!!subtitle && (
+        <AppText variant="detail" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+    <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+  </View>
+);
+
+export default SheetHeader;

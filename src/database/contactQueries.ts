@@ -1,0 +1,88 @@
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+
+import type { ContactQuery, ContactSummary, LetterStart, Page } from '@/interfaces/queryInterfaces';
+import type { Contact, Location } from '@/interfaces/recordInterfaces';
+import { isSameNumber, phoneTail } from '@/utils/phones';
+
+import { separationFrom } from './areaConditions';
+import { contactCondition, hasWords, nameMatches } from './conditions';
+import { listOf, upsert, type Db } from './db';
+import { contactRow, membershipRows, phoneRows, type Region } from './rows';
+import { pageOf, PHONES, refsOf, selectSummaries } from './summaries';
+
+type StoredContact = Omit<Contact, 'phones' | 'groupIds' | 'location'> &
+  Omit<Location, 'source'> & {
+    phones: string;
+    groupIds: string;
+    source: Location['source'] | null;
+  };
+
+const selectContacts = async (db: Db, rest: Sql): Promise<Contact[]> => {
+  const rows = await db.all<StoredContact>(sql`
+    SELECT id, name, email, photo AS photoUri, notes, lat, lon, address, source,
+      created_at AS createdAt, updated_at AS updatedAt,
+      ${raw(PHONES)} AS phones,
+      (SELECT json_group_array(group_id ORDER BY position) FROM memberships
+        WHERE contact_id = contacts.id) AS groupIds
+    FROM contacts ${rest}`);
+  return rows.map(({ lat, lon, address, source, phones, groupIds, ...contact }) => ({
+    ...contact,
+    phones: JSON.parse(phones) as string[],
+    groupIds: JSON.parse(groupIds) as string[],
+    location: source && { lat, lon, address, source },
+  }));
+};
+
+export const findContact = async (db: Db, id: string): Promise<Contact | null> =>
+  (await selectContacts(db, sql`WHERE id = ${id}`))[0] ?? null;
+
+export const contactsAfter = (db: Db, id: string, limit: number): Promise<Contact[]> =>
+  selectContacts(db, sql`WHERE id > ${id} ORDER BY id LIMIT ${limit}`);
+
+export const storeContacts = async (db: Db, contacts: Contact[], region: Region): Promise<void> => {
+  const ids = listOf(contacts.map(({ id }) => id));
+  await upsert(
+    db,
+    'contacts',
+    contacts.map((contact) => contactRow(contact, region)),
+  );
+  await db.run(sql`DELETE FROM phones WHERE contact_id IN ${ids}`);
+  await db.run(sql`DELETE FROM memberships WHERE contact_id IN ${ids}`);
+  await upsert(db, 'phones', contacts.flatMap(phoneRows), 'contact_id, position');
+  await upsert(db, 'memberships', contacts.flatMap(membershipRows), 'contact_id, group_id');
+};
+
+export const removeContact = (db: Db, id: string): Promise<void> =>
+  db.run(sql`DELETE FROM contacts WHERE id = ${id}`);
+
+const orderOf = ({ nearestTo, text = '' }: ContactQuery): Sql => {
+  if (nearestTo) return sql`${separationFrom(nearestTo)} NULLS LAST, rowid`;
+  return sql`${hasWords(text) ? sql`${nameMatches(text)} DESC,` : empty} sort_key`;
+};
+
+export const queryContacts = (db: Db, query: ContactQuery, page: Page): Promise<ContactSummary[]> =>
+  selectSummaries<'contact'>(
+    db,
+    sql`${refsOf('contact')} FROM contacts WHERE ${contactCondition(query)}
+      ORDER BY ${orderOf(query)} ${pageOf(page)}`,
+  );
+
+/** Where each letter starts in the A–Z list. */
+export const queryLetters = (db: Db, query: ContactQuery): Promise<LetterStart[]> =>
+  db.all(sql`
+    SELECT substr(sort_key, 1, 1) AS letter,
+      sum(count(*)) OVER (ORDER BY substr(sort_key, 1, 1)) - count(*) AS "offset"
+    FROM contacts WHERE ${contactCondition(query)} GROUP BY letter ORDER BY letter`);
+
+/** The contacts that have this number, in national or international form. */
+export const contactsWithNumber = async (
+  db: Db,
+  number: string,
+  region: Region,
+): Promise<Pick<Contact, 'id' | 'name'>[]> => {
+  const candidates = await db.all<{ id: string; name: string; number: string }>(sql`
+    SELECT id, name, number FROM phones JOIN contacts ON id = contact_id
+    WHERE tail = ${phoneTail(number)} ORDER BY sort_key`);
+  const owners = candidates.filter((candidate) => isSameNumber(candidate.number, number, region));
+  return [...new Map(owners.map(({ id, name }) => [id, { id, name }])).values()];
+};

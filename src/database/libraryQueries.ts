@@ -1,0 +1,43 @@
+import sql from 'sql-template-tag';
+
+import type { Records } from '@/interfaces/deviceInterfaces';
+
+import { storeCalls } from './callQueries';
+import { storeContacts } from './contactQueries';
+import { count, type Db } from './db';
+import { storeCategories, storeGroups } from './labelQueries';
+import { storePlaces } from './placeQueries';
+import type { Region } from './rows';
+
+export const storeRecords = async (db: Db, records: Records, region: Region): Promise<void> => {
+  await storeGroups(db, records.groups);
+  await storeCategories(db, records.categories);
+  await storeContacts(db, records.contacts, region);
+  await storePlaces(db, records.places);
+  await storeCalls(db, records.calls, region);
+};
+
+export const hasContactsOrPlaces = async (db: Db): Promise<boolean> =>
+  (await count(
+    db,
+    sql`SELECT EXISTS (SELECT 1 FROM contacts) OR EXISTS (SELECT 1 FROM places) AS count`,
+  )) > 0;
+
+export const countRecords = (db: Db): Promise<number> =>
+  count(
+    db,
+    sql`SELECT (SELECT count(*) FROM contacts) + (SELECT count(*) FROM places)
+      + (SELECT count(*) FROM calls) AS count`,
+  );
+
+/** The other tables follow by their foreign keys. */
+export const removeEverything = (db: Db): Promise<void> =>
+  db.exec(`
+    DELETE FROM calls;
+    DELETE FROM contacts;
+    DELETE FROM places;
+    DELETE FROM groups;
+    DELETE FROM categories;`);
+
+/** Rewrites the file with nothing but its live rows. */
+export const compact = (db: Db): Promise<void> => db.exec('VACUUM');

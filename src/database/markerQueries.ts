@@ -1,0 +1,85 @@
+import sql from 'sql-template-tag';
+
+import type { Viewport } from '@/interfaces/geoInterfaces';
+import type { Marker, PinFilter, WorldBox } from '@/interfaces/queryInterfaces';
+import { cellBitsFor, mergeCells, type Cell } from '@/utils/clusters';
+import { fromWorld, WORLD_BITS, WORLD_SIZE } from '@/utils/mercator';
+
+import { OPEN_FOLLOW_UPS, pinConditions } from './conditions';
+import { count, first, type Db } from './db';
+import { loadSummaries, type Ref } from './summaries';
+
+/** `row` is the rowid of one of the cell's records: a contact's, or the negative of a place's. */
+type StoredCell = Cell & { row: number };
+
+const queryCells = (db: Db, viewport: Viewport, filter: PinFilter): Promise<StoredCell[]> => {
+  const { contacts, places } = pinConditions(filter, { kind: 'view', viewport });
+  const bits = cellBitsFor(viewport);
+  // A follow-up's row has no `row`, so it marks its cell without being counted.
+  return db.all(sql`
+    SELECT count(row) AS count, count(*) > count(row) AS hasFollowUp, max(row) AS row,
+      avg(x) AS x, avg(y) AS y, min(x) AS minX, min(y) AS minY, max(x) AS maxX, max(y) AS maxY
+    FROM (
+      SELECT x, y, rowid AS row FROM contacts WHERE ${contacts}
+      UNION ALL SELECT x, y, -rowid FROM places WHERE ${places}
+      UNION ALL SELECT x, y, NULL FROM ${OPEN_FOLLOW_UPS} WHERE ${contacts}
+    ) AS pins
+    GROUP BY (pins.x >> ${bits} << ${WORLD_BITS}) + (pins.y >> ${bits})`);
+};
+
+const refOf = ({ row }: StoredCell): Ref<'contact' | 'place'> =>
+  row > 0 ? { kind: 'contact', row } : { kind: 'place', row: -row };
+
+/** The markers of a view. None touches another, and their counts add up to the records in it. */
+export const queryMarkers = async (
+  db: Db,
+  viewport: Viewport,
+  filter: PinFilter,
+): Promise<Marker[]> => {
+  const clusters = mergeCells(await queryCells(db, viewport, filter), viewport);
+  const singles = clusters.filter(({ anchor, cells }) => cells.length === 1 && anchor.count === 1);
+  const records = await loadSummaries(
+    db,
+    singles.map(({ anchor }) => refOf(anchor)),
+  );
+  const recordOf = new Map(singles.map((cluster, index) => [cluster, records[index]]));
+
+  return clusters.map((cluster) => {
+    const { anchor, cells } = cluster;
+    const record = recordOf.get(cluster) ?? null;
+    return {
+      id: record?.id ?? `cluster:${anchor.row}`,
+      point: record?.point ?? fromWorld(anchor),
+      count: cells.reduce((sum, cell) => sum + cell.count, 0),
+      hasFollowUp: cells.some((cell) => cell.hasFollowUp),
+      boxes: cells,
+      record,
+    };
+  });
+};
+
+/** The box around every pin, across 180° where that is narrower. Null with no pins. */
+export const queryPinBounds = async (db: Db, filter: PinFilter): Promise<WorldBox | null> => {
+  const { contacts, places } = pinConditions(filter);
+  const half = WORLD_SIZE / 2;
+  const row = await first<WorldBox & { lastWestern: number | null; firstEastern: number | null }>(
+    db,
+    sql`
+      SELECT min(x) AS minX, min(y) AS minY, max(x) AS maxX, max(y) AS maxY,
+        max(x) FILTER (WHERE x < ${half}) AS lastWestern,
+        min(x) FILTER (WHERE x >= ${half}) AS firstEastern
+      FROM (SELECT x, y FROM contacts WHERE ${contacts} UNION ALL SELECT x, y FROM places WHERE ${places})
+      HAVING count(x) > 0`,
+  );
+  if (!row) return null;
+  const { lastWestern, firstEastern, ...box } = row;
+  if (lastWestern === null || firstEastern === null) return box;
+  const across = { ...box, minX: firstEastern, maxX: lastWestern + WORLD_SIZE };
+  return across.maxX - across.minX < box.maxX - box.minX ? across : box;
+};
+
+export const countUnlocated = (db: Db, filter: PinFilter): Promise<number> =>
+  count(
+    db,
+    sql`SELECT count(*) AS count FROM contacts WHERE x IS NULL AND ${pinConditions(filter).contacts}`,
+  );

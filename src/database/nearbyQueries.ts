@@ -1,0 +1,40 @@
+import sql from 'sql-template-tag';
+
+import type {
+  Area,
+  NearbyCounts,
+  NearbyQuery,
+  Page,
+  PinFilter,
+  PinSummary,
+} from '@/interfaces/queryInterfaces';
+
+import { separationFrom } from './areaConditions';
+import { OPEN_FOLLOW_UPS, pinConditions } from './conditions';
+import { count, type Db } from './db';
+import { pageOf, refsOf, selectSummaries } from './summaries';
+
+export const countNearby = async (db: Db, filter: PinFilter, area: Area): Promise<NearbyCounts> => {
+  const { contacts, places } = pinConditions(filter, area);
+  const total = sql`SELECT count(*) AS count FROM`;
+  return {
+    people: await count(db, sql`${total} contacts WHERE ${contacts}`),
+    places: await count(db, sql`${total} places WHERE ${places}`),
+    followUps: await count(db, sql`${total} ${OPEN_FOLLOW_UPS} WHERE ${contacts}`),
+  };
+};
+
+/** The people and places of an area: those with a due follow-up, then the rest, nearest first. */
+export const queryNearby = (db: Db, query: NearbyQuery, page: Page): Promise<PinSummary[]> => {
+  const { contacts, places } = pinConditions(query.filter, query.area);
+  const separation = separationFrom(query.origin);
+  const due = sql`SELECT contacts.rowid FROM ${OPEN_FOLLOW_UPS} WHERE due_at <= ${query.now}`;
+  return selectSummaries<'contact' | 'place'>(
+    db,
+    sql`
+      ${refsOf('contact')}, rowid IN (${due}) AS isDue, ${separation} AS separation
+      FROM contacts WHERE ${contacts}
+      UNION ALL ${refsOf('place')}, FALSE, ${separation} FROM places WHERE ${places}
+      ORDER BY isDue DESC, separation, kind, row ${pageOf(page)}`,
+  );
+};

@@ -1,0 +1,49 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+
+import type { Page, PlaceQuery, PlaceSummary } from '@/interfaces/queryInterfaces';
+import type { Location, Place } from '@/interfaces/recordInterfaces';
+
+import { separationFrom } from './areaConditions';
+import { hasWords, nameMatches, placeCondition } from './conditions';
+import { upsert, type Db } from './db';
+import { placeRow } from './rows';
+import { pageOf, refsOf, selectSummaries } from './summaries';
+
+type StoredPlace = Omit<Place, 'photoUris' | 'location'> & Location & { photos: string };
+
+const selectPlaces = async (db: Db, rest: Sql): Promise<Place[]> => {
+  const rows = await db.all<StoredPlace>(sql`
+    SELECT id, name, category_id AS categoryId, rating, note, photos, lat, lon, address, source,
+      visited_at AS visitedAt, created_at AS createdAt, updated_at AS updatedAt
+    FROM places ${rest}`);
+  return rows.map(({ lat, lon, address, source, photos, ...place }) => ({
+    ...place,
+    photoUris: JSON.parse(photos) as string[],
+    location: { lat, lon, address, source },
+  }));
+};
+
+export const findPlace = async (db: Db, id: string): Promise<Place | null> =>
+  (await selectPlaces(db, sql`WHERE id = ${id}`))[0] ?? null;
+
+export const placesAfter = (db: Db, id: string, limit: number): Promise<Place[]> =>
+  selectPlaces(db, sql`WHERE id > ${id} ORDER BY id LIMIT ${limit}`);
+
+export const storePlaces = (db: Db, places: Place[]): Promise<void> =>
+  upsert(db, 'places', places.map(placeRow));
+
+export const removePlace = (db: Db, id: string): Promise<void> =>
+  db.run(sql`DELETE FROM places WHERE id = ${id}`);
+
+const orderOf = ({ order = 'newest', text = '' }: PlaceQuery): Sql => {
+  if (order === 'rating') return sql`rating DESC, created_at DESC`;
+  if (order !== 'newest') return separationFrom(order.nearestTo);
+  return sql`${hasWords(text) ? sql`${nameMatches(text)} DESC,` : empty} created_at DESC`;
+};
+
+export const queryPlaces = (db: Db, query: PlaceQuery, page: Page): Promise<PlaceSummary[]> =>
+  selectSummaries<'place'>(
+    db,
+    sql`${refsOf('place')} FROM places WHERE ${placeCondition(query)}
+      ORDER BY ${orderOf(query)}, rowid DESC ${pageOf(page)}`,
+  );

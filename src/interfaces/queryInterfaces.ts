@@ -1,0 +1,148 @@
+import type { Point, Viewport } from './geoInterfaces';
+import type { CallEntry, CategoryIcon, Instant } from './recordInterfaces';
+
+/** A point of the Web Mercator world, in the units of `utils/mercator`. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+export interface WorldBox {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+export type Area =
+  | { kind: 'view'; viewport: Viewport }
+  | { kind: 'radius'; center: Point; km: number }
+  | { kind: 'boxes'; boxes: WorldBox[] };
+
+/** What distances are measured from. Without a name it is the user. */
+export interface Origin extends Point {
+  name?: string;
+}
+
+/** An area as the user chose it, before the position and the camera are filled in. */
+export type AreaChoice =
+  | { kind: 'anywhere' }
+  | { kind: 'view' }
+  | { kind: 'radius'; km: number; around: 'me' | 'mapCenter' | Origin };
+
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
+export interface ContactQuery {
+  text?: string;
+  groupIds?: string[];
+  area?: Area;
+  unlocatedOnly?: boolean;
+  /** Orders by distance from here instead of by name. */
+  nearestTo?: Point;
+}
+
+export interface PlaceQuery {
+  text?: string;
+  categoryIds?: string[];
+  minRating?: number;
+  area?: Area;
+  order?: 'newest' | 'rating' | { nearestTo: Point };
+}
+
+export interface CallQuery {
+  text?: string;
+  area?: Area;
+  contactId?: string;
+  /** Keeps the calls with an open follow-up, soonest due first. */
+  followUpsOnly?: boolean;
+}
+
+/** The map's chips. Each adds its records; with none chosen, everything shows. */
+export interface PinFilter {
+  contacts: boolean;
+  places: boolean;
+  groupIds: string[];
+  categoryIds: string[];
+}
+
+export interface NearbyQuery {
+  filter: PinFilter;
+  area: Area;
+  origin: Point;
+  now: Instant;
+}
+
+export interface NearbyCounts {
+  people: number;
+  places: number;
+  followUps: number;
+}
+
+export interface LastNote {
+  callId: string;
+  startedAt: Instant;
+  note: string;
+}
+
+export interface ContactSummary {
+  kind: 'contact';
+  id: string;
+  name: string;
+  /** The letter that the contact is listed under. */
+  letter: string;
+  phones: string[];
+  email: string | null;
+  photoUri: string | null;
+  notes: string;
+  point: Point | null;
+  address: string | null;
+  groupNames: string[];
+  /** The first group's colour. */
+  color: string | null;
+  lastNote: LastNote | null;
+  /** When the soonest open follow-up is due. */
+  followUpAt: Instant | null;
+}
+
+export interface PlaceSummary {
+  kind: 'place';
+  id: string;
+  name: string;
+  photoUris: string[];
+  visitedAt: string | null;
+  note: string;
+  point: Point;
+  address: string | null;
+  rating: number;
+  categoryName: string;
+  icon: CategoryIcon;
+}
+
+export interface CallSummary extends CallEntry {
+  kind: 'call';
+  contactName: string | null;
+}
+
+export type PinSummary = ContactSummary | PlaceSummary;
+export type Summary = PinSummary | CallSummary;
+
+export type PinTarget = Pick<PinSummary, 'kind' | 'id'>;
+
+/** What one marker stands for: a single record, or several. */
+export interface Marker {
+  id: string;
+  point: Point;
+  count: number;
+  hasFollowUp: boolean;
+  /** Together these hold the marker's records, and no other record in view. */
+  boxes: WorldBox[];
+  record: PinSummary | null;
+}
+
+export interface LetterStart {
+  letter: string;
+  offset: number;
+}

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon, { type IconName } from '@/components/base/Icon';
+import { useQuery } from '@/hooks/useQuery';
+import type { TabParams } from '@/interfaces/routeInterfaces';
+import CallsScreen from '@/screens/calls/CallsScreen';
+import PendingCallHost from '@/screens/calls/PendingCallHost';
+import ContactsScreen from '@/screens/contacts/ContactsScreen';
+import MapScreen from '@/screens/map/MapScreen';
+import PlacesScreen from '@/screens/places/PlacesScreen';
+import SettingsScreen from '@/screens/settings/SettingsScreen';
+import { summarizeReminders } from '@/services/reminderService';
+import { useNow } from '@/stores/clockStore';
+import { useTheme } from '@/theme/useTheme';
+import { t } from '@/translations/i18n';
+
+import { HEADER_OPTIONS } from './headerOptions';
+import { useOpenedReminders } from './useOpenedReminders';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const ICONS: Record<keyof TabParams, { idle: IconName; active: IconName }> = {
+  Map: { idle: 'map-outline', active: 'map' },
+  Contacts: { idle: 'account-multiple-outline', active: 'account-multiple' },
+  Places: { idle: 'map-marker-star-outline', active: 'map-marker-star' },
+  Calls: { idle: 'phone-outline', active: 'phone' },
+  Settings: { idle: 'cog-outline', active: 'cog' },
+};
+
+const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE = 99;
+
+const MainTabs = () => {
+  const { palette } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const due = useQuery(summarizeReminders, new Date(useNow()).toISOString()).data?.due ?? 0;
+  useOpenedReminders();
+
+  return (
+    <>
+      <Tabs.Navigator
+        screenOptions={({ route: { name } }) => ({
+          ...HEADER_OPTIONS,
+          title: t(`tabs.${name}`),
+          tabBarAccessibilityLabel: t(`tabs.${name}`),
+          tabBarActiveTintColor: palette.accentText,
+          tabBarInactiveTintColor: palette.accentText,
+          tabBarLabelStyle: { fontSize: 12 },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarBadgeStyle: { color: palette.onAccent },
+          tabBarIcon: ({ focused, color }) => (
+            <Icon name={ICONS[name][focused ? 'active' : 'idle']} size={26} color={color} />
+          ),
+        })}
+      >
+        <Tabs.Screen name="Map" component={MapScreen} options={{ headerShown: false }} />
+        <Tabs.Screen name="Contacts" component={ContactsScreen} />
+        <Tabs.Screen name="Places" component={PlacesScreen} />
+        <Tabs.Screen
+          name="Calls"
+          component={CallsScreen}
+          options={{ tabBarBadge: due > MAX_BADGE ? `${MAX_BADGE}+` : due || undefined }}
+        />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+      <PendingCallHost />
+    </>
+  );
+};
+
+export default MainTabs;

@@ -1,0 +1,125 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useMemo } from 'react';
+
+import IconButton from '@/components/buttons/IconButton';
+import type { StackParams } from '@/interfaces/routeInterfaces';
+import CallDetailScreen from '@/screens/calls/CallDetailScreen';
+import CallEditScreen from '@/screens/calls/CallEditScreen';
+import ContactCallsScreen from '@/screens/calls/ContactCallsScreen';
+import DialerScreen from '@/screens/calls/DialerScreen';
+import ContactDetailScreen from '@/screens/contacts/ContactDetailScreen';
+import ContactEditScreen from '@/screens/contacts/ContactEditScreen';
+import RoutePreviewScreen from '@/screens/directions/RoutePreviewScreen';
+import PlaceDetailScreen from '@/screens/places/PlaceDetailScreen';
+import PlaceEditScreen from '@/screens/places/PlaceEditScreen';
+import ExportScreen from '@/screens/settings/ExportScreen';
+import LabelsScreen from '@/screens/settings/LabelsScreen';
+import LicencesScreen from '@/screens/settings/LicencesScreen';
+import { useSession } from '@/stores/sessionStore';
+import { useTheme } from '@/theme/useTheme';
+import { t } from '@/translations/i18n';
+
+import { HEADER_OPTIONS } from './headerOptions';
+import MainTabs from './MainTabs';
+
+const Stack = createStackNavigator<StackParams>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  ...HEADER_OPTIONS,
+  headerMode: 'screen',
+  // Without a bounded height, a list on the web would draw every row.
+  cardStyle: { flex: 1 },
+  headerLeft: ({ onPress }) =>
+    onPress && <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress} />,
+};
+
+const RootStack = () => {
+  const { scheme, palette } = useTheme();
+  const session = useSession();
+  const theme = useMemo((): Theme => {
+    const { page, card, accent, ink } = palette;
+    const colors = {
+      primary: accent,
+      notification: accent,
+      background: page,
+      card: page,
+      border: card,
+      text: ink,
+    };
+    return { ...DefaultTheme, dark: scheme === 'dark', colors };
+  }, [scheme, palette]);
+
+  return (
+    <NavigationContainer key={session} theme={theme}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="ContactDetail"
+          component={ContactDetailScreen}
+          options={{ title: t('contacts.one') }}
+        />
+        <Stack.Screen
+          name="ContactEdit"
+          component={ContactEditScreen}
+          options={({ route }) => ({
+            title: t(route.params.id ? 'contacts.edit' : 'contacts.new'),
+          })}
+        />
+        <Stack.Screen
+          name="ContactCalls"
+          component={ContactCallsScreen}
+          options={({ route }) => ({ title: route.params.name })}
+        />
+        <Stack.Screen
+          name="PlaceDetail"
+          component={PlaceDetailScreen}
+          options={{ title: t('places.one') }}
+        />
+        <Stack.Screen
+          name="PlaceEdit"
+          component={PlaceEditScreen}
+          options={({ route }) => ({ title: t(route.params.id ? 'places.edit' : 'places.new') })}
+        />
+        <Stack.Screen
+          name="CallDetail"
+          component={CallDetailScreen}
+          getId={({ params }) => params.id}
+          options={{ title: t('calls.entry') }}
+        />
+        <Stack.Screen
+          name="CallEdit"
+          component={CallEditScreen}
+          options={({ route }) => ({ title: t(route.params.id ? 'calls.edit' : 'calls.log') })}
+        />
+        <Stack.Screen
+          name="Dialer"
+          component={DialerScreen}
+          options={{ title: t('calls.dialer') }}
+        />
+        <Stack.Screen
+          name="RoutePreview"
+          component={RoutePreviewScreen}
+          options={{ title: t('directions.title') }}
+        />
+        <Stack.Screen
+          name="Labels"
+          component={LabelsScreen}
+          options={{ title: t('labels.title') }}
+        />
+        <Stack.Screen
+          name="Export"
+          component={ExportScreen}
+          options={{ title: t('export.title') }}
+        />
+        <Stack.Screen
+          name="Licences"
+          component={LicencesScreen}
+          options={{ title: t('licences.title') }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootStack;

@@ -1,0 +1,48 @@
+import { DIRECTION_ICONS } from '@/components/cards/callLabels';
+import Loaded from '@/components/feedback/Loaded';
+import FormChips from '@/components/inputs/FormChips';
+import FormDate from '@/components/inputs/FormDate';
+import { resolveOwner } from '@/hooks/useDial';
+import { CALL_DIRECTIONS, type CallEntry } from '@/interfaces/recordInterfaces';
+import type { ScreenProps } from '@/interfaces/routeInterfaces';
+import { getCall, saveCall } from '@/services/callService';
+import { callForm, toCallDraft, type CallDraft } from '@/services/forms/callForm';
+import { t } from '@/translations/i18n';
+
+import EditorPage from '../editor/EditorPage';
+import { useEditedRecord } from '../editor/useEditedRecord';
+import CallerField from './CallerField';
+import CallNoteFields from './CallNoteFields';
+
+const DIRECTIONS = CALL_DIRECTIONS.map((value) => ({
+  value,
+  label: t(`calls.directions.${value}`),
+  icon: DIRECTION_ICONS[value],
+}));
+
+// Only a newly typed number is looked up, so a contact that the user took off stays off.
+const save = async (draft: CallDraft, stored: CallEntry | null): Promise<string | undefined> => {
+  const isNewNumber = draft.number !== stored?.number;
+  const contactId = draft.contactId ?? (isNewNumber ? await resolveOwner(draft.number) : null);
+  return contactId === undefined ? undefined : saveCall({ ...draft, contactId }, stored?.id);
+};
+
+const CallEditScreen = ({ navigation, route: { params } }: ScreenProps<'CallEdit'>) => (
+  <Loaded answer={useEditedRecord<CallEntry>(getCall, params)}>
+    {({ stored, start }) => (
+      <EditorPage
+        rules={callForm(stored)}
+        initial={toCallDraft(start)}
+        save={(draft) => save(draft, stored)}
+        onSaved={() => navigation.goBack()}
+      >
+        <CallerField />
+        <CallNoteFields />
+        <FormChips name="direction" label={t('calls.direction')} options={DIRECTIONS} />
+        <FormDate name="startedAt" mode="datetime" label={t('calls.when')} />
+      </EditorPage>
+    )}
+  </Loaded>
+);
+
+export default CallEditScreen;

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import CallCard from '@/components/cards/CallCard';
+import PagedList from '@/components/layout/PagedList';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { CallQuery, CallSummary } from '@/interfaces/queryInterfaces';
+import { listCalls } from '@/services/callService';
+import { useNow } from '@/stores/clockStore';
+import { t } from '@/translations/i18n';
+import { formatDay, isDue } from '@/utils/dates';
+
+interface Props {
+  query: CallQuery;
+  listKey: string;
+  empty: ReactElement;
+}
+
+/** Calls under their days, or follow-ups under Overdue and Upcoming. */
+const CallList = ({ query, listKey, empty }: Props) => {
+  const openRecord = useOpenRecord();
+  const now = useNow();
+  const paged = usePagedQuery(listCalls, query, { listKey });
+
+  const sectionOf = ({ reminder, startedAt }: CallSummary): string =>
+    query.followUpsOnly
+      ? t(reminder && isDue(reminder.dueAt, now) ? 'reminders.overdue' : 'reminders.upcoming')
+      : formatDay(startedAt, now);
+
+  return (
+    <PagedList
+      paged={paged}
+      sectionOf={sectionOf}
+      renderRow={(call) => (
+        <CallCard
+          call={call}
+          search={query.text}
+          showsDay={query.followUpsOnly}
+          onPress={openRecord}
+        />
+      )}
+      empty={empty}
+    />
+  );
+};
+
+export default CallList;

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import IconButton from '@/components/buttons/IconButton';
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import FormText from '@/components/inputs/FormText';
+import { useQuery } from '@/hooks/useQuery';
+import type { ContactSummary } from '@/interfaces/queryInterfaces';
+import { getContactSummary } from '@/services/contactService';
+import type { CallDraft } from '@/services/forms/callForm';
+import { t } from '@/translations/i18n';
+
+import ContactPicker from './ContactPicker';
+
+/** Who a call was with: a contact, a number, or both. */
+const CallerField = () => {
+  const { setValue } = useFormContext<CallDraft>();
+  const { field } = useController<CallDraft, 'contactId'>({ name: 'contactId' });
+  const contact = useQuery(getContactSummary, field.value).data;
+  const [isPicking, setIsPicking] = useState(false);
+
+  const choose = ({ id, phones: [phone] }: ContactSummary): void => {
+    field.onChange(id);
+    if (phone) setValue('number', phone, { shouldDirty: true, shouldValidate: true });
+  };
+
+  return (
+    <View className="gap-3">
+      {contact ? (
+        <Section>
+          <SectionRow icon="account-outline" label={contact.name}>
+            <IconButton
+              icon="close"
+              label={t('calls.unlink')}
+              onPress={() => field.onChange(null)}
+            />
+          </SectionRow>
+        </Section>
+      ) : (
+        <ActionButton
+          icon="account-search-outline"
+          label={t('calls.chooseContact')}
+          onPress={() => setIsPicking(true)}
+        />
+      )}
+      <FormText name="number" label={t('contacts.phone')} keyboardType="phone-pad" />
+      {isPicking && <ContactPicker onChoose={choose} onClose={() => setIsPicking(false)} />}
+    </View>
+  );
+};
+
+export default CallerField;

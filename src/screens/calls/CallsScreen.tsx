@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import Chip from '@/components/buttons/Chip';
+import ChipStrip from '@/components/buttons/ChipStrip';
+import IconButton from '@/components/buttons/IconButton';
+import EmptyState from '@/components/feedback/EmptyState';
+import NoMatches from '@/components/feedback/NoMatches';
+import HeaderButtons from '@/components/layout/HeaderButtons';
+import ListPage from '@/components/layout/ListPage';
+import { useArea } from '@/hooks/useArea';
+import { useQuery } from '@/hooks/useQuery';
+import { summarizeReminders } from '@/services/reminderService';
+import { clearArea } from '@/stores/areaStore';
+import { useNow } from '@/stores/clockStore';
+import { t } from '@/translations/i18n';
+
+import AreaChip from '../location/AreaChip';
+import CallList from './CallList';
+import SilentRemindersBanner from './SilentRemindersBanner';
+
+const CallsScreen = () => {
+  const navigation = useNavigation();
+  const { choice, area } = useArea();
+  const [text, setText] = useState('');
+  const [followUpsOnly, setFollowUpsOnly] = useState(false);
+  const upcoming = useQuery(summarizeReminders, new Date(useNow()).toISOString()).data?.upcoming;
+
+  const clearFilters = (): void => {
+    setText('');
+    setFollowUpsOnly(false);
+    clearArea();
+  };
+
+  return (
+    <ListPage text={text} onChangeText={setText} placeholder={t('calls.searchHint')}>
+      <HeaderButtons>
+        <ActionButton
+          className="mr-2"
+          icon="note-edit-outline"
+          label={t('calls.log')}
+          onPress={() => navigation.navigate('CallEdit', {})}
+        />
+      </HeaderButtons>
+      <ChipStrip>
+        <AreaChip />
+        <Chip
+          icon="bell-outline"
+          label={t('calls.followUps')}
+          isSelected={followUpsOnly}
+          onPress={() => setFollowUpsOnly(!followUpsOnly)}
+        />
+      </ChipStrip>
+      {!!upcoming && (
+        <View className="px-4">
+          <SilentRemindersBanner />
+        </View>
+      )}
+      <CallList
+        query={{ text, area, followUpsOnly }}
+        listKey={JSON.stringify([text, choice, followUpsOnly])}
+        empty={
+          text.trim() || area || followUpsOnly ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon="phone-outline"
+              title={t('calls.empty')}
+              message={t('calls.emptyHint')}
+            />
+          )
+        }
+      />
+      <IconButton
+        look="floating"
+        icon="dialpad"
+        label={t('calls.dialer')}
+        onPress={() => navigation.navigate('Dialer')}
+      />
+    </ListPage>
+  );
+};
+
+export default CallsScreen;

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import PinCard from '@/components/cards/PinCard';
+import EmptyState from '@/components/feedback/EmptyState';
+import NoMatches from '@/components/feedback/NoMatches';
+import ListPage from '@/components/layout/ListPage';
+import ModalSheet from '@/components/layout/ModalSheet';
+import PagedList from '@/components/layout/PagedList';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { ContactSummary } from '@/interfaces/queryInterfaces';
+import { listContacts } from '@/services/contactService';
+import { t } from '@/translations/i18n';
+
+interface Props {
+  onChoose(contact: ContactSummary): void;
+  onClose(): void;
+}
+
+const ContactPicker = ({ onChoose, onClose }: Props) => {
+  const [text, setText] = useState('');
+  const paged = usePagedQuery(listContacts, { text }, { listKey: text });
+
+  const choose = (contact: ContactSummary): void => {
+    onClose();
+    onChoose(contact);
+  };
+
+  return (
+    <ModalSheet isTall title={t('calls.chooseContact')} onClose={onClose}>
+      <ListPage text={text} onChangeText={setText} placeholder={t('contacts.searchHint')}>
+        <PagedList
+          paged={paged}
+          renderRow={(contact) => <PinCard record={contact} onPress={() => choose(contact)} />}
+          empty={
+            text ? (
+              <NoMatches onClear={() => setText('')} />
+            ) : (
+              <EmptyState icon="account-multiple-outline" title={t('contacts.empty')} />
+            )
+          }
+        />
+      </ListPage>
+    </ModalSheet>
+  );
+};
+
+export default ContactPicker;

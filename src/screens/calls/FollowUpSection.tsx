@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import Banner from '@/components/feedback/Banner';
+import { notifier } from '@/device/notifier';
+import { openExactAlarmSettings } from '@/device/system';
+import { useAction } from '@/hooks/useAction';
+import type { Reminder } from '@/interfaces/recordInterfaces';
+import { endReminder } from '@/services/callService';
+import { useNow } from '@/stores/clockStore';
+import { t } from '@/translations/i18n';
+import { describeFollowUp } from '@/utils/dates';
+
+import SilentRemindersBanner from './SilentRemindersBanner';
+
+interface Props {
+  reminder: Reminder | null;
+  onEdit(): void;
+}
+
+const FollowUpSection = ({ reminder, onEdit }: Props) => {
+  const now = useNow();
+  const end = useAction(endReminder);
+  const allowExactAlarms = useAction(openExactAlarmSettings);
+  const { caveat } = notifier;
+
+  if (reminder?.state !== 'scheduled') {
+    return (
+      <Section title={t('reminders.followUp')}>
+        {reminder?.state === 'done' && (
+          <SectionRow icon="bell-check-outline" label={t('reminders.isDone')} />
+        )}
+        <SectionRow icon="bell-plus-outline" label={t('reminders.set')} onPress={onEdit} />
+      </Section>
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <Section title={t('reminders.followUp')}>
+        <SectionRow
+          icon="bell-outline"
+          label={describeFollowUp(reminder.dueAt, now)}
+          onPress={onEdit}
+        />
+        <SectionRow
+          icon="check"
+          label={t('reminders.markDone')}
+          onPress={() => end.run(reminder.id, 'done')}
+        />
+        <SectionRow
+          icon="bell-remove-outline"
+          label={t('reminders.clear')}
+          onPress={() => end.run(reminder.id, 'cancelled')}
+        />
+      </Section>
+      <SilentRemindersBanner />
+      {caveat && (
+        <Banner
+          message={t(`reminders.${caveat}`)}
+          action={
+            caveat === 'needsExactAlarms'
+              ? { label: t('permissions.openSettings'), onPress: allowExactAlarms.run }
+              : undefined
+          }
+        />
+      )}
+    </View>
+  );
+};
+
+export default FollowUpSection;

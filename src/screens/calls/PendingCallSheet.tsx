@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import ButtonRow from '@/components/buttons/ButtonRow';
+import { callerOf } from '@/components/cards/callLabels';
+import LastNoteRow from '@/components/cards/LastNoteRow';
+import Section from '@/components/cards/Section';
+import Banner from '@/components/feedback/Banner';
+import QuestionDialog from '@/components/feedback/QuestionDialog';
+import ModalSheet from '@/components/layout/ModalSheet';
+import { useAction } from '@/hooks/useAction';
+import {
+  discardPendingCall,
+  dismissPendingCall,
+  keepDraft,
+  logPendingCall,
+  type PendingCall,
+} from '@/services/dialService';
+import { callForm, toCallDraft } from '@/services/forms/callForm';
+import { DISCARD_QUESTION } from '@/stores/dialogStore';
+import { t } from '@/translations/i18n';
+import { secondsAway } from '@/utils/callFlow';
+import { describeError } from '@/utils/errors';
+
+import { useDraftForm } from '../editor/useDraftForm';
+import { useSubmit } from '../editor/useSubmit';
+import CallNoteFields from './CallNoteFields';
+
+type Ending = () => Promise<void>;
+
+/** "Log this call". Each change is stored as a draft, so the app can be killed at any moment. */
+const PendingCallSheet = ({
+  pending: { entry, times, draft, previousNote },
+}: {
+  pending: PendingCall;
+}) => {
+  const form = useDraftForm(
+    callForm(entry),
+    draft ?? toCallDraft({ ...entry, durationSec: secondsAway(times) }),
+  );
+  const submit = useSubmit(form, logPendingCall);
+  const [failure, setFailure] = useState<unknown>();
+  const end = useAction((ending: Ending) => ending(), setFailure);
+  const [doubted, setDoubted] = useState<{ ending: Ending } | null>(null);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void keepDraft({ ...values }).catch(setFailure),
+      }),
+    [form],
+  );
+
+  const endWithoutSaving = (ending: Ending): void => {
+    const { note, dueAt, outcome } = form.getValues();
+    if (note.trim() || dueAt || outcome || form.getFieldState('duration').isDirty)
+      setDoubted({ ending });
+    else end.run(ending);
+  };
+
+  const problem = submit.problem ?? (failure === undefined ? null : describeError(failure));
+
+  return (
+    <ModalSheet
+      title={t('calls.sheetTitle')}
+      subtitle={callerOf(entry)}
+      onClose={() => endWithoutSaving(dismissPendingCall)}
+    >
+      <FormProvider {...form}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-2">
+          <Section>{previousNote && <LastNoteRow lastNote={previousNote} />}</Section>
+          <CallNoteFields />
+        </ScrollView>
+      </FormProvider>
+      <View className="gap-2 border-t border-card px-4 py-3">
+        {problem && <Banner icon="alert-circle-outline" message={problem} />}
+        <ButtonRow>
+          <ActionButton
+            className="grow"
+            label={t('calls.didNotCall')}
+            onPress={() => endWithoutSaving(discardPendingCall)}
+          />
+          <ActionButton
+            isMain
+            className="grow"
+            label={t('common.save')}
+            isBusy={submit.isRunning}
+            onPress={submit.run}
+          />
+        </ButtonRow>
+      </View>
+      {/* iOS shows a second modal only from inside the first. */}
+      {doubted && (
+        <QuestionDialog
+          {...DISCARD_QUESTION}
+          answer={(isSure) => {
+            setDoubted(null);
+            if (isSure) end.run(doubted.ending);
+          }}
+        />
+      )}
+    </ModalSheet>
+  );
+};
+
+export default PendingCallSheet;

@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+
+import Banner from '@/components/feedback/Banner';
+import { useAction } from '@/hooks/useAction';
+import { remindersWillAlert, requestAlerts } from '@/services/reminderService';
+import { pointToSettings } from '@/stores/notices';
+import { t } from '@/translations/i18n';
+
+/** Shows while reminders cannot alert, with the way to allow them. */
+const SilentRemindersBanner = () => {
+  const willAlert = useStore(remindersWillAlert);
+  const allow = useAction(async () => {
+    await requestAlerts();
+    if (!remindersWillAlert.getState()) await pointToSettings(t('permissions.notifications'));
+  });
+  if (willAlert) return null;
+  return (
+    <Banner
+      icon="bell-off-outline"
+      message={t('reminders.wontAlert')}
+      action={{ label: t('reminders.allow'), onPress: allow.run }}
+    />
+  );
+};
+
+export default SilentRemindersBanner;

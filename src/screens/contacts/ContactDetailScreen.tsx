@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
+import ButtonRow from '@/components/buttons/ButtonRow';
+import Emblem from '@/components/cards/Emblem';
+import NoteSection from '@/components/cards/NoteSection';
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import Loaded from '@/components/feedback/Loaded';
+import ScrollPage from '@/components/layout/ScrollPage';
+import { appHost } from '@/device/appHost';
+import { useAction } from '@/hooks/useAction';
+import { useDial } from '@/hooks/useDial';
+import { useQuery } from '@/hooks/useQuery';
+import type { ScreenProps } from '@/interfaces/routeInterfaces';
+import { deleteContact, getContactSummary } from '@/services/contactService';
+import { t } from '@/translations/i18n';
+import { faceOf, labelsOf } from '@/utils/faces';
+
+import RecordActions from '../editor/RecordActions';
+import DirectionsButton from '../location/DirectionsButton';
+import LocationSection from '../location/LocationSection';
+import CallButtons from './CallButtons';
+import RecentCalls from './RecentCalls';
+
+const ContactDetailScreen = ({ navigation, route }: ScreenProps<'ContactDetail'>) => {
+  const { id } = route.params;
+  const answer = useQuery(getContactSummary, id);
+  const dial = useDial();
+  const write = useAction((email: string) =>
+    appHost.openOutside(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`),
+  );
+  const edit = (): void => navigation.navigate('ContactEdit', { id });
+
+  return (
+    <Loaded answer={answer}>
+      {(contact) => (
+        <ScrollPage>
+          <RecordActions
+            onEdit={edit}
+            deleteTitle={t('contacts.deleteTitle', { name: contact.name })}
+            deleteMessage={t('contacts.deleteMessage')}
+            remove={() => deleteContact(id)}
+          />
+          <View className="flex-row items-center gap-4">
+            <Emblem face={faceOf(contact)} size={88} />
+            <View className="flex-1">
+              <AppText variant="display">{contact.name}</AppText>
+              {contact.groupNames.length > 0 && <AppText>{labelsOf(contact)}</AppText>}
+            </View>
+          </View>
+          <ButtonRow>
+            <CallButtons contact={contact} />
+            <DirectionsButton record={contact} />
+          </ButtonRow>
+          <Section title={t('contacts.details')}>
+            {contact.phones.map((number) => (
+              <SectionRow
+                key={number}
+                icon="phone-outline"
+                label={number}
+                onPress={() => dial.run([number], id)}
+              />
+            ))}
+            {contact.email !== null && (
+              <SectionRow
+                icon="email-outline"
+                label={contact.email}
+                onPress={() => write.run(contact.email ?? '')}
+              />
+            )}
+            {!contact.point && (
+              <SectionRow icon="map-marker-off-outline" label={t('location.none')} onPress={edit} />
+            )}
+          </Section>
+          <NoteSection title={t('contacts.notes')} note={contact.notes} />
+          {contact.point && <LocationSection record={contact} point={contact.point} />}
+          <RecentCalls contact={contact} />
+        </ScrollPage>
+      )}
+    </Loaded>
+  );
+};
+
+export default ContactDetailScreen;

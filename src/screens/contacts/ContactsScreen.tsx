@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import Chip from '@/components/buttons/Chip';
+import ChipStrip from '@/components/buttons/ChipStrip';
+import IconButton from '@/components/buttons/IconButton';
+import PinCard from '@/components/cards/PinCard';
+import EmptyState from '@/components/feedback/EmptyState';
+import NoMatches from '@/components/feedback/NoMatches';
+import HeaderButtons from '@/components/layout/HeaderButtons';
+import ListPage from '@/components/layout/ListPage';
+import PagedList from '@/components/layout/PagedList';
+import { useArea } from '@/hooks/useArea';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useQuery } from '@/hooks/useQuery';
+import { listContacts } from '@/services/contactService';
+import { listGroups } from '@/services/labelService';
+import { clearArea } from '@/stores/areaStore';
+import { t } from '@/translations/i18n';
+import { toggle } from '@/utils/toggle';
+
+import AreaChip from '../location/AreaChip';
+import LetterDialog from './LetterDialog';
+
+const ContactsScreen = () => {
+  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const groups = useQuery(listGroups).data ?? [];
+  const { choice, area, origin } = useArea();
+  const [text, setText] = useState('');
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [wantsNearest, setWantsNearest] = useState(false);
+  const [isChoosingLetter, setIsChoosingLetter] = useState(false);
+  const [jump, setJump] = useState({ filters: '', offset: 0, count: 0 });
+
+  // A group that has been deleted no longer filters.
+  const groupIds = chosenIds.filter((id) => groups.some((group) => group.id === id));
+  const nearestTo = (wantsNearest && origin) || undefined;
+  const query = { text, groupIds, area, nearestTo };
+  const isAlphabetical = !nearestTo && !text.trim();
+  const isFiltered = text.trim() !== '' || groupIds.length > 0 || area !== undefined;
+
+  const filters = JSON.stringify([text, groupIds, choice, !nearestTo]);
+  const startAt = jump.filters === filters ? jump.offset : 0;
+  const paged = usePagedQuery(listContacts, query, { listKey: filters + jump.count, startAt });
+
+  const clearFilters = (): void => {
+    setText('');
+    setChosenIds([]);
+    clearArea();
+  };
+
+  return (
+    <ListPage text={text} onChangeText={setText} placeholder={t('contacts.searchHint')}>
+      <HeaderButtons>
+        {isAlphabetical && !!paged.rows?.length && (
+          <IconButton
+            icon="order-alphabetical-ascending"
+            label={t('contacts.jump')}
+            onPress={() => setIsChoosingLetter(true)}
+          />
+        )}
+      </HeaderButtons>
+      <ChipStrip>
+        <AreaChip />
+        <Chip
+          icon="near-me"
+          label={t('contacts.nearestFirst')}
+          isSelected={!!nearestTo}
+          disabled={!origin}
+          onPress={() => setWantsNearest(!wantsNearest)}
+        />
+        {groups.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            label={name}
+            color={color}
+            isSelected={groupIds.includes(id)}
+            onPress={() => setChosenIds(toggle(groupIds, id))}
+          />
+        ))}
+      </ChipStrip>
+      <PagedList
+        paged={paged}
+        sectionOf={isAlphabetical ? ({ letter }) => letter.toUpperCase() : undefined}
+        renderRow={(contact) => (
+          <PinCard record={contact} origin={origin} search={text} onPress={openRecord} />
+        )}
+        empty={
+          isFiltered ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon="account-multiple-outline"
+              title={t('contacts.empty')}
+              message={t('contacts.emptyHint')}
+            />
+          )
+        }
+      />
+      <IconButton
+        look="floating"
+        icon="plus"
+        label={t('contacts.add')}
+        onPress={() => navigation.navigate('ContactEdit', {})}
+      />
+      {isChoosingLetter && (
+        <LetterDialog
+          query={query}
+          onJump={(offset) => setJump({ filters, offset, count: jump.count + 1 })}
+          onClose={() => setIsChoosingLetter(false)}
+        />
+      )}
+    </ListPage>
+  );
+};
+
+export default ContactsScreen;

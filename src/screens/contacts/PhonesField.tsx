@@ -1,0 +1,44 @@
+import { useFieldArray } from 'react-hook-form';
+import { View } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import IconButton from '@/components/buttons/IconButton';
+import FormText from '@/components/inputs/FormText';
+import type { ContactDraft } from '@/services/forms/contactForm';
+import { LIMITS } from '@/services/forms/fieldRules';
+import { t } from '@/translations/i18n';
+
+const PhonesField = () => {
+  const { fields, append, remove } = useFieldArray<ContactDraft, 'phones'>({ name: 'phones' });
+  return (
+    <View className="gap-2">
+      {fields.map(({ id }, index) => (
+        <FormText
+          key={id}
+          name={`phones.${index}.number`}
+          label={index ? t('contacts.phoneNumbered', { number: index + 1 }) : t('contacts.phone')}
+          keyboardType="phone-pad"
+          accessory={
+            fields.length > 1 && (
+              <IconButton
+                icon="close"
+                label={t('contacts.removePhone', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            )
+          }
+        />
+      ))}
+      {fields.length < LIMITS.phones && (
+        <ActionButton
+          className="self-start"
+          icon="plus"
+          label={t('contacts.addPhone')}
+          onPress={() => append({ number: '' })}
+        />
+      )}
+    </View>
+  );
+};
+
+export default PhonesField;

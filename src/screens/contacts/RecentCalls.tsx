@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { describeCall, DIRECTION_ICONS } from '@/components/cards/callLabels';
+import Icon from '@/components/base/Icon';
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { useQuery } from '@/hooks/useQuery';
+import type { ContactSummary } from '@/interfaces/queryInterfaces';
+import { listCalls } from '@/services/callService';
+import { openDueAt } from '@/services/forms/callForm';
+import { useNow } from '@/stores/clockStore';
+import { t } from '@/translations/i18n';
+import { formatMoment } from '@/utils/dates';
+
+const RECENT = { offset: 0, limit: 3 };
+
+const RecentCalls = ({ contact: { id, name } }: { contact: ContactSummary }) => {
+  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const now = useNow();
+  const calls = useQuery(listCalls, { contactId: id }, RECENT).data ?? [];
+  return (
+    <Section title={t('contacts.recentCalls')}>
+      {calls.map((call) => (
+        <SectionRow
+          key={call.id}
+          icon={DIRECTION_ICONS[call.direction]}
+          label={formatMoment(call.startedAt, now)}
+          detail={call.note || describeCall(call)}
+          onPress={() => openRecord(call)}
+        >
+          {openDueAt(call) && <Icon name="bell-outline" />}
+        </SectionRow>
+      ))}
+      {calls.length > 0 && (
+        <SectionRow
+          icon="format-list-bulleted"
+          label={t('contacts.allCalls')}
+          onPress={() => navigation.navigate('ContactCalls', { id, name })}
+        />
+      )}
+    </Section>
+  );
+};
+
+export default RecentCalls;

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+
+import IconButton from '@/components/buttons/IconButton';
+import HeaderButtons from '@/components/layout/HeaderButtons';
+import { useAction } from '@/hooks/useAction';
+import { confirmDelete } from '@/stores/dialogStore';
+import { t } from '@/translations/i18n';
+
+interface Props {
+  onEdit(): void;
+  deleteTitle: string;
+  deleteMessage: string;
+  remove(): Promise<void>;
+}
+
+/** Edit and Delete in a detail screen's header. */
+const RecordActions = ({ onEdit, deleteTitle, deleteMessage, remove }: Props) => {
+  const navigation = useNavigation();
+  const deletion = useAction(async () => {
+    if (!(await confirmDelete(deleteTitle, deleteMessage))) return;
+    await remove();
+    navigation.goBack();
+  });
+  return (
+    <HeaderButtons>
+      <IconButton icon="pencil-outline" label={t('common.edit')} onPress={onEdit} />
+      <IconButton icon="delete-outline" label={t('common.delete')} onPress={deletion.run} />
+    </HeaderButtons>
+  );
+};
+
+export default RecordActions;

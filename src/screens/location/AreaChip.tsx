@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import Chip from '@/components/buttons/Chip';
+import { useSetting } from '@/hooks/useSetting';
+import type { AreaChoice } from '@/interfaces/queryInterfaces';
+import type { Units } from '@/interfaces/settingsInterfaces';
+import { useAreaChoice } from '@/stores/areaStore';
+import { t } from '@/translations/i18n';
+import { formatRadius } from '@/utils/distance';
+
+import AreaSheet from './AreaSheet';
+
+const describe = (choice: AreaChoice, units: Units): string => {
+  if (choice.kind === 'anywhere') return t('area.title');
+  if (choice.kind === 'view') return t('area.view');
+  const { around, km } = choice;
+  const origin = typeof around === 'string' ? t(`area.origins.${around}`) : (around.name ?? '');
+  return t('area.summary', { radius: formatRadius(km, units), origin });
+};
+
+/** Shows and changes the area that the lists are narrowed to. */
+const AreaChip = () => {
+  const choice = useAreaChoice();
+  const units = useSetting('units');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        opensMenu
+        icon="map-marker-radius-outline"
+        label={describe(choice, units)}
+        isSelected={choice.kind !== 'anywhere'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <AreaSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+};
+
+export default AreaChip;

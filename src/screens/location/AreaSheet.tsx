@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import ButtonRow from '@/components/buttons/ButtonRow';
+import Chip from '@/components/buttons/Chip';
+import Labelled from '@/components/inputs/Labelled';
+import SearchBox from '@/components/inputs/SearchBox';
+import ModalSheet from '@/components/layout/ModalSheet';
+import { useAction } from '@/hooks/useAction';
+import { useLocationMatches } from '@/hooks/useLocationMatches';
+import type { AreaChoice } from '@/interfaces/queryInterfaces';
+import { locateMe, myPosition } from '@/services/positionService';
+import { chooseArea, clearArea, useAreaChoice } from '@/stores/areaStore';
+import { t } from '@/translations/i18n';
+import { formatPoint } from '@/utils/coordinates';
+import { DEFAULT_RADIUS_KM } from '@/utils/distance';
+import { describeError } from '@/utils/errors';
+
+import LocationMatchList from './LocationMatchList';
+import RadiusChips from './RadiusChips';
+
+type Around = Extract<AreaChoice, { kind: 'radius' }>['around'];
+
+const AreaSheet = ({ onClose }: { onClose(): void }) => {
+  const choice = useAreaChoice();
+  const radius = choice.kind === 'radius' ? choice : undefined;
+  const [search, setSearch] = useState('');
+  const [positionProblem, setPositionProblem] = useState<string | null>(null);
+  const matches = useLocationMatches(search);
+
+  const chooseRadius = (km: number): void =>
+    chooseArea({
+      kind: 'radius',
+      km,
+      around: radius?.around ?? (myPosition.getState() ? 'me' : 'mapCenter'),
+    });
+
+  const chooseCenter = (around: Around): void => {
+    setSearch('');
+    setPositionProblem(null);
+    chooseArea({ kind: 'radius', km: radius?.km ?? DEFAULT_RADIUS_KM, around });
+  };
+
+  const chooseMe = useAction(
+    () => locateMe().then(() => chooseCenter('me')),
+    (error) => setPositionProblem(describeError(error)),
+  );
+
+  return (
+    <ModalSheet title={t('area.title')} onClose={onClose}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
+        <ButtonRow>
+          <Chip
+            label={t('area.anywhere')}
+            isSelected={choice.kind === 'anywhere'}
+            onPress={clearArea}
+          />
+          <Chip
+            label={t('area.view')}
+            isSelected={choice.kind === 'view'}
+            onPress={() => chooseArea({ kind: 'view' })}
+          />
+        </ButtonRow>
+        <Labelled label={t('area.radius')}>
+          <ButtonRow>
+            <RadiusChips chosenKm={radius?.km} onChoose={chooseRadius} />
+          </ButtonRow>
+        </Labelled>
+        <Labelled label={t('area.around')} error={positionProblem}>
+          <ButtonRow>
+            <Chip
+              label={t('area.me')}
+              isSelected={radius?.around === 'me'}
+              onPress={chooseMe.run}
+            />
+            <Chip
+              label={t('area.mapCenter')}
+              isSelected={radius?.around === 'mapCenter'}
+              onPress={() => chooseCenter('mapCenter')}
+            />
+            {typeof radius?.around === 'object' && (
+              <Chip isSelected label={radius.around.name ?? ''} onPress={clearArea} />
+            )}
+          </ButtonRow>
+        </Labelled>
+        <Labelled label={t('area.town')} error={matches.problem}>
+          <SearchBox label={t('area.town')} value={search} onChangeText={setSearch} />
+        </Labelled>
+        <LocationMatchList
+          matches={matches}
+          onChoose={({ lat, lon, name, address }) =>
+            chooseCenter({ lat, lon, name: name ?? address ?? formatPoint({ lat, lon }) })
+          }
+        />
+        <ActionButton isMain label={t('common.done')} onPress={onClose} />
+      </ScrollView>
+    </ModalSheet>
+  );
+};
+
+export default AreaSheet;

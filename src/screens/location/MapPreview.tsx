@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { useShowOnMap } from '@/hooks/useOpenRecord';
+import type { Point } from '@/interfaces/geoInterfaces';
+import type { PinSummary } from '@/interfaces/queryInterfaces';
+import { t } from '@/translations/i18n';
+import { formatPoint } from '@/utils/coordinates';
+import { faceOf } from '@/utils/faces';
+import { DEFAULT_TILT } from '@/utils/mapLimits';
+
+import StyledMap from './StyledMap';
+
+// The atlas has relief, coasts and towns to show at a region's scale; Yandex has buildings.
+const REGION_ZOOM = 7.5;
+const STREET_ZOOM = 15.5;
+
+/** A small 3D map of one pin, which opens the main map there. A place's preview orbits. */
+const MapPreview = ({ record, point }: { record: PinSummary; point: Point }) => {
+  // Each map is a GL context, so only the screen in front keeps one.
+  const isFocused = useIsFocused();
+  const showOnMap = useShowOnMap();
+  return (
+    <View className="h-48 overflow-hidden rounded-lg bg-card">
+      {isFocused && (
+        <StyledMap
+          key={formatPoint(point)}
+          mode={record.kind === 'place' ? 'orbit' : 'preview'}
+          initialCamera={{ ...point, zoom: REGION_ZOOM, tilt: DEFAULT_TILT, bearing: 0 }}
+          streetZoom={STREET_ZOOM}
+          pins={[{ ...point, id: record.id, label: record.name, face: faceOf(record) }]}
+        />
+      )}
+      <Pressable
+        role="button"
+        aria-label={t('map.showOnMap')}
+        onPress={() => showOnMap(record, point)}
+        className="absolute inset-0 active:bg-scrim"
+      />
+    </View>
+  );
+};
+
+export default MapPreview;

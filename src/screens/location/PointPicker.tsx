@@ -1,0 +1,83 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
+import Icon from '@/components/base/Icon';
+import ActionButton from '@/components/buttons/ActionButton';
+import ModalSheet from '@/components/layout/ModalSheet';
+import { useNearTown } from '@/hooks/useNearTown';
+import type { Camera, Point } from '@/interfaces/geoInterfaces';
+import type { MapHandle, MapPin } from '@/interfaces/mapInterfaces';
+import { useMapStore, ZOOMS } from '@/stores/mapStore';
+import { useTheme } from '@/theme/useTheme';
+import { t } from '@/translations/i18n';
+import { formatPoint } from '@/utils/coordinates';
+import { joinDetails } from '@/utils/text';
+
+import StyledMap from './StyledMap';
+
+interface Props {
+  /** Where to open. Without it, the picker opens where the main map is. */
+  start: Point | null;
+  onPick(point: Point): void;
+  onClose(): void;
+}
+
+const NO_PINS: MapPin[] = [];
+const MARK_SIZE = 48;
+
+/** Chooses the point under a fixed mark, by moving the map or tapping it. */
+const PointPicker = ({ start, onPick, onClose }: Props) => {
+  const { palette } = useTheme();
+  const map = useRef<MapHandle>(null);
+  const [initialCamera] = useState((): Camera => ({
+    ...useMapStore.getState().camera,
+    ...(start && { lat: start.lat, lon: start.lon, zoom: ZOOMS.town + 1 }),
+    tilt: 0,
+    bearing: 0,
+  }));
+  const [camera, setCamera] = useState(initialCamera);
+  const point = { lat: camera.lat, lon: camera.lon };
+  const nearTown = useNearTown(point);
+
+  const moveTo = (tapped: Point): void => {
+    // A map that shows the whole world cannot centre on every point.
+    const next = { ...camera, ...tapped, zoom: Math.max(camera.zoom, ZOOMS.region) };
+    setCamera(next);
+    map.current?.setCamera(next);
+  };
+
+  return (
+    <ModalSheet
+      isTall
+      title={t('location.pickerTitle')}
+      subtitle={t('location.pickerHint')}
+      onClose={onClose}
+    >
+      <View className="flex-1">
+        <StyledMap
+          ref={map}
+          initialCamera={initialCamera}
+          pins={NO_PINS}
+          onPress={moveTo}
+          onLongPress={moveTo}
+          onRegionChange={setCamera}
+        />
+        <View
+          className="pointer-events-none absolute inset-0 items-center justify-center"
+          style={{ paddingBottom: MARK_SIZE - 8 }}
+        >
+          <Icon name="map-marker" size={MARK_SIZE} color={palette.accent} />
+        </View>
+      </View>
+      <View className="gap-2 p-4">
+        <AppText numberOfLines={1} className="text-center">
+          {joinDetails(formatPoint(point), nearTown)}
+        </AppText>
+        <ActionButton isMain label={t('location.usePoint')} onPress={() => onPick(point)} />
+      </View>
+    </ModalSheet>
+  );
+};
+
+export default PointPicker;

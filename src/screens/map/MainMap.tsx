@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useQuery } from '@/hooks/useQuery';
+import type { MapHandle } from '@/interfaces/mapInterfaces';
+import { listMarkers } from '@/services/mapService';
+import { myPosition } from '@/services/positionService';
+import { closePanel, openCluster, openPanel, rememberCamera, useMapStore } from '@/stores/mapStore';
+import { showFailure } from '@/stores/notices';
+import { ringAround } from '@/utils/framing';
+
+import StyledMap from '../location/StyledMap';
+import { toMapPins } from './mapPins';
+
+const GLIDE_MS = 500;
+
+/** The home map: the markers of the view, and what pressing them does. */
+const MainMap = ({ hasSheet }: { hasSheet: boolean }) => {
+  const { camera, size, cover, filter, panel, destination } = useMapStore();
+  const me = useStore(myPosition);
+  const isFocused = useIsFocused();
+  const map = useRef<MapHandle>(null);
+  const [initialCamera] = useState(camera);
+  const { data: markers, error } = useQuery(listMarkers, { camera, size }, filter);
+
+  // A hidden map has no size to move in, so a destination waits until the map is in sight.
+  useEffect(() => {
+    if (!destination || !isFocused) return;
+    map.current?.setCamera(destination, GLIDE_MS);
+    useMapStore.setState({ destination: null });
+  }, [destination, isFocused]);
+
+  useEffect(() => {
+    if (error !== undefined) showFailure(error);
+  }, [error]);
+
+  const pins = useMemo(() => toMapPins(markers ?? [], panel, me), [markers, panel, me]);
+  const radius = panel.kind === 'here' && panel.scope.kind === 'radius' ? panel.scope : null;
+  const ring = useMemo(() => (radius ? ringAround(radius.center, radius.km) : undefined), [radius]);
+
+  const pressPin = (id: string): void => {
+    const marker = markers?.find((candidate) => candidate.id === id);
+    if (!marker) return;
+    const { record, point } = marker;
+    if (record) openPanel({ kind: 'pin', target: { kind: record.kind, id }, point });
+    else openCluster(marker);
+  };
+
+  return (
+    <StyledMap
+      ref={map}
+      initialCamera={initialCamera}
+      pins={pins}
+      route={ring}
+      bottomInset={hasSheet ? cover.bottom : 0}
+      onRegionChange={rememberCamera}
+      onPinPress={pressPin}
+      onPress={() => {
+        Keyboard.dismiss();
+        closePanel();
+      }}
+      onLongPress={({ lat, lon }) =>
+        openPanel({ kind: 'spot', point: { lat, lon, address: null, source: 'mapPick' } })
+      }
+    />
+  );
+};
+
+export default MainMap;

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import IconButton from '@/components/buttons/IconButton';
+import { useAction } from '@/hooks/useAction';
+import { changeSettings, useSetting } from '@/hooks/useSetting';
+import { MAP_STYLES } from '@/interfaces/settingsInterfaces';
+import { getPinBounds } from '@/services/mapService';
+import { locateMe } from '@/services/positionService';
+import { ask } from '@/stores/dialogStore';
+import { bringIntoSight, fitBox, glideTo, useMapStore, ZOOMS } from '@/stores/mapStore';
+import { showNotice } from '@/stores/notices';
+import { t } from '@/translations/i18n';
+import { DEFAULT_TILT } from '@/utils/mapLimits';
+
+// Back to north and the usual tilt; from there, to a flat map.
+const resetTilt = (): void => {
+  const { camera } = useMapStore.getState();
+  const isUsual = Math.abs(camera.tilt - DEFAULT_TILT) < 1 && Math.abs(camera.bearing) < 1;
+  glideTo({ ...camera, bearing: 0, tilt: isUsual ? 0 : DEFAULT_TILT });
+};
+
+const fitAll = async (): Promise<void> => {
+  const box = await getPinBounds(useMapStore.getState().filter);
+  if (box) fitBox(box, ZOOMS.town);
+  else showNotice(t('map.nothingToFit'));
+};
+
+const centerOnMe = async (): Promise<void> =>
+  bringIntoSight(await locateMe(), Math.max(useMapStore.getState().camera.zoom, ZOOMS.town + 1));
+
+const MapButtons = ({ top }: { top: number }) => {
+  const mapStyle = useSetting('mapStyle');
+  const locate = useAction(centerOnMe);
+  const fit = useAction(fitAll);
+
+  const chooseStyle = async (): Promise<void> => {
+    const chosen = await ask({
+      title: t('map.style'),
+      choices: MAP_STYLES.map((value) => ({
+        value,
+        label: t(`map.styles.${value}`),
+        isMain: value === mapStyle,
+      })),
+    });
+    if (chosen) changeSettings({ mapStyle: chosen });
+  };
+
+  return (
+    <View className="absolute right-4 z-10 gap-2" style={{ top: top + 4 }}>
+      <IconButton
+        look="raised"
+        icon="layers-outline"
+        label={t('map.style')}
+        onPress={chooseStyle}
+      />
+      <IconButton look="raised" icon="video-3d" label={t('map.resetTilt')} onPress={resetTilt} />
+      <IconButton
+        look="raised"
+        icon="fit-to-screen-outline"
+        label={t('map.fitAll')}
+        onPress={fit.run}
+      />
+      <IconButton
+        look="raised"
+        icon="crosshairs-gps"
+        label={t('map.locateMe')}
+        isBusy={locate.isRunning}
+        onPress={locate.run}
+      />
+    </View>
+  );
+};
+
+export default MapButtons;

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
+import ActionButton from '@/components/buttons/ActionButton';
+import CallCard from '@/components/cards/CallCard';
+import PinCard from '@/components/cards/PinCard';
+import Banner from '@/components/feedback/Banner';
+import FieldError from '@/components/inputs/FieldError';
+import { useLocationMatches } from '@/hooks/useLocationMatches';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { useQuery } from '@/hooks/useQuery';
+import type { Summary } from '@/interfaces/queryInterfaces';
+import { searchLibrary } from '@/services/mapService';
+import { openPanel, showPin, ZOOMS, type Spot } from '@/stores/mapStore';
+import { t } from '@/translations/i18n';
+import { describeError } from '@/utils/errors';
+
+import LocationMatchList from '../location/LocationMatchList';
+
+// Few enough at first that the towns under them are within reach.
+const FIRST_RESULTS = 4;
+const MORE_RESULTS = 50;
+
+/** The library's matches, then towns and coordinates, then addresses. */
+const SearchResults = ({ text, onDone }: { text: string; onDone(): void }) => {
+  const openRecord = useOpenRecord();
+  const [expanded, setExpanded] = useState({ text: '', limit: 0 });
+  const limit = expanded.text === text ? expanded.limit : FIRST_RESULTS;
+  const { data: found, error } = useQuery(searchLibrary, text, limit + 1);
+  const matches = useLocationMatches(text);
+  const isLocation = matches.point !== null || matches.problem !== null;
+
+  const finish = (): void => {
+    Keyboard.dismiss();
+    onDone();
+  };
+
+  const chooseRecord = (record: Summary): void => {
+    if (record.kind === 'call' || !record.point) return openRecord(record);
+    finish();
+    showPin(record, record.point);
+  };
+
+  const chooseSpot = (point: Spot): void => {
+    finish();
+    openPanel({ kind: 'spot', point, zoom: point.name ? ZOOMS.town : ZOOMS.street });
+  };
+
+  return (
+    <View className="w-full max-w-2xl flex-1">
+      <FlashList
+        data={found?.slice(0, limit)}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            {item.kind === 'call' ? (
+              <CallCard showsDay call={item} search={text} onPress={chooseRecord} />
+            ) : (
+              <PinCard record={item} search={text} onPress={chooseRecord} />
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="gap-1 py-2">
+            {(!isLocation || !!found?.length) && (
+              <AppText variant="title">{t('search.local')}</AppText>
+            )}
+            {!isLocation && found?.length === 0 && <AppText>{t('search.noLocal')}</AppText>}
+            {!isLocation && error !== undefined && <FieldError message={describeError(error)} />}
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-3">
+            {found && found.length > limit && (
+              <ActionButton
+                label={t('search.more')}
+                onPress={() => setExpanded({ text, limit: limit + MORE_RESULTS })}
+              />
+            )}
+            <FieldError message={matches.problem} />
+            <LocationMatchList
+              title={t('search.elsewhere')}
+              matches={matches}
+              onChoose={chooseSpot}
+            />
+            {matches.isAddressSearchDown && (
+              <Banner icon="cloud-off-outline" message={t('search.addressesDown')} />
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+};
+
+export default SearchResults;

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import ButtonRow from '@/components/buttons/ButtonRow';
+import { useLatest } from '@/hooks/useLatest';
+import { useNearTown } from '@/hooks/useNearTown';
+import { getGeocoder } from '@/services/remote/providers';
+import { closePanel, openPanel, type Spot } from '@/stores/mapStore';
+import { t } from '@/translations/i18n';
+import { formatPoint } from '@/utils/coordinates';
+import { DEFAULT_RADIUS_KM } from '@/utils/distance';
+import { joinDetails } from '@/utils/text';
+
+import PanelHeader from './PanelHeader';
+
+/** What can be done with a long-pressed point or a search result. */
+const SpotPanel = ({ spot }: { spot: Spot }) => {
+  const navigation = useNavigation();
+  const { lat, lon, name, source } = spot;
+  const isLongPress = source === 'mapPick';
+  const nearTown = useNearTown(name ? null : spot);
+  // Without an answer the pin is saved all the same, and reads "near" its town.
+  const lookup = useLatest(isLongPress ? `${lat},${lon}` : null, (signal) =>
+    getGeocoder().reverse(lat, lon, signal),
+  );
+  const address = spot.address ?? (lookup.isCurrent ? lookup.data : null) ?? null;
+  const location = { lat, lon, source, address };
+
+  const addContact = (): void => {
+    closePanel();
+    navigation.navigate('ContactEdit', { prefill: { location } });
+  };
+
+  const addPlace = (): void => {
+    closePanel();
+    navigation.navigate('PlaceEdit', { prefill: { name, location } });
+  };
+
+  const showNearby = (): void => {
+    const center = { lat, lon, name: name ?? t('here.thisPoint') };
+    openPanel({ kind: 'here', scope: { kind: 'radius', center, km: DEFAULT_RADIUS_KM } });
+  };
+
+  return (
+    <>
+      <PanelHeader
+        title={isLongPress ? t('map.newPin') : (name ?? address ?? t('map.chosenPoint'))}
+        subtitle={(isLongPress && address) || joinDetails(formatPoint(spot), nearTown)}
+      />
+      <ScrollView contentContainerClassName="px-4 pb-4">
+        <ButtonRow>
+          <ActionButton
+            className="grow"
+            icon="map-marker-plus"
+            label={t(isLongPress ? 'places.add' : 'map.saveAsPlace')}
+            onPress={addPlace}
+          />
+          <ActionButton
+            className="grow"
+            icon="account-plus"
+            label={t('contacts.add')}
+            onPress={addContact}
+          />
+          <ActionButton
+            isMain={!isLongPress}
+            className="grow"
+            icon="account-search"
+            label={t('map.whosNear')}
+            onPress={showNearby}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </>
+  );
+};
+
+export default SpotPanel;

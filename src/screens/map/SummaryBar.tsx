@@ -1,0 +1,46 @@
+import { Pressable, View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
+import Chip from '@/components/buttons/Chip';
+import { useQuery } from '@/hooks/useQuery';
+import { countOffMap } from '@/services/mapService';
+import { openPanel, useMapStore } from '@/stores/mapStore';
+import { t } from '@/translations/i18n';
+
+import SheetGrip from './SheetGrip';
+import { useNearbyCounts } from './useNearbyCounts';
+
+const openHere = (): void => openPanel({ kind: 'here', scope: { kind: 'view' } });
+
+/** The closed "Here" sheet: one line that sums up the view. */
+const SummaryBar = () => {
+  const { camera, size, filter } = useMapStore();
+  const counts = useNearbyCounts({ kind: 'view', viewport: { camera, size } });
+  const offMap = useQuery(countOffMap, filter).data ?? 0;
+
+  return (
+    <SheetGrip onPullUp={openHere}>
+      <Pressable
+        role="button"
+        onPress={openHere}
+        className="gap-1.5 px-4 pb-2 pt-4 active:opacity-50"
+      >
+        <AppText variant="title" role="none">
+          {t('here.title')}
+        </AppText>
+        <AppText className="min-h-6">{counts}</AppText>
+      </Pressable>
+      {offMap > 0 && (
+        <View className="absolute right-4 top-2 max-w-[65%]">
+          <Chip
+            icon="map-marker-off-outline"
+            label={t('map.offMap', { count: offMap })}
+            onPress={() => openPanel({ kind: 'offMap' })}
+          />
+        </View>
+      )}
+    </SheetGrip>
+  );
+};
+
+export default SummaryBar;

@@ -1,0 +1,17 @@
+import { useQuery } from '@/hooks/useQuery';
+import type { Area } from '@/interfaces/queryInterfaces';
+import { summarizeNearby } from '@/services/mapService';
+import { useMapStore } from '@/stores/mapStore';
+import { t } from '@/translations/i18n';
+import { joinDetails } from '@/utils/text';
+
+/** "12 people · 4 places · 2 follow-ups", for an area under the map's chips. */
+export const useNearbyCounts = (area: Area): string => {
+  const filter = useMapStore((map) => map.filter);
+  const counts = useQuery(summarizeNearby, filter, area).data;
+  if (!counts) return '';
+  const parts = (['people', 'places', 'followUps'] as const).map(
+    (kind) => counts[kind] > 0 && t(`here.${kind}`, { count: counts[kind] }),
+  );
+  return joinDetails(...parts) || t('here.nothing');
+};

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
+import Emblem from '@/components/cards/Emblem';
+import NoteSection from '@/components/cards/NoteSection';
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import Stars from '@/components/cards/Stars';
+import Loaded from '@/components/feedback/Loaded';
+import ScrollPage from '@/components/layout/ScrollPage';
+import { useQuery } from '@/hooks/useQuery';
+import type { ScreenProps } from '@/interfaces/routeInterfaces';
+import { deletePlace, getPlaceSummary } from '@/services/placeService';
+import { useNow } from '@/stores/clockStore';
+import { t } from '@/translations/i18n';
+import { formatDay } from '@/utils/dates';
+import { faceOf } from '@/utils/faces';
+
+import RecordActions from '../editor/RecordActions';
+import DirectionsButton from '../location/DirectionsButton';
+import LocationSection from '../location/LocationSection';
+import PhotoGallery from './PhotoGallery';
+
+const PlaceDetailScreen = ({ navigation, route }: ScreenProps<'PlaceDetail'>) => {
+  const { id } = route.params;
+  const now = useNow();
+  return (
+    <Loaded answer={useQuery(getPlaceSummary, id)}>
+      {(place) => (
+        <ScrollPage>
+          <RecordActions
+            onEdit={() => navigation.navigate('PlaceEdit', { id })}
+            deleteTitle={t('places.deleteTitle', { name: place.name })}
+            deleteMessage={t('places.deleteMessage')}
+            remove={() => deletePlace(id)}
+          />
+          <View className="flex-row items-center gap-4">
+            <Emblem face={faceOf(place)} size={72} />
+            <View className="flex-1 items-start">
+              <AppText variant="display" className="max-w-full">
+                {place.name}
+              </AppText>
+              <AppText>{place.categoryName}</AppText>
+              <Stars rating={place.rating} size={20} />
+            </View>
+          </View>
+          <DirectionsButton isMain record={place} />
+          <NoteSection title={t('common.note')} note={place.note} />
+          {place.photoUris.length > 0 && <PhotoGallery names={place.photoUris} />}
+          <LocationSection record={place} point={place.point} />
+          <Section>
+            {place.visitedAt && (
+              <SectionRow
+                icon="calendar-check-outline"
+                label={t('places.visitDate')}
+                value={formatDay(place.visitedAt, now)}
+              />
+            )}
+          </Section>
+        </ScrollPage>
+      )}
+    </Loaded>
+  );
+};
+
+export default PlaceDetailScreen;

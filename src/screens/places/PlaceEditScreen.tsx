@@ -1,0 +1,56 @@
+import Loaded from '@/components/feedback/Loaded';
+import FormChips from '@/components/inputs/FormChips';
+import FormDate from '@/components/inputs/FormDate';
+import FormText from '@/components/inputs/FormText';
+import { useQuery } from '@/hooks/useQuery';
+import type { ScreenProps } from '@/interfaces/routeInterfaces';
+import { LIMITS } from '@/services/forms/fieldRules';
+import { placeForm, toPlaceDraft } from '@/services/forms/placeForm';
+import { listCategories } from '@/services/labelService';
+import { getPlace, savePlace } from '@/services/placeService';
+import { revealSaved } from '@/stores/mapStore';
+import { t } from '@/translations/i18n';
+
+import EditorPage from '../editor/EditorPage';
+import PhotosField from '../editor/PhotosField';
+import { useEditedRecord } from '../editor/useEditedRecord';
+import LocationField from '../location/LocationField';
+import RatingField from './RatingField';
+
+const PlaceEditScreen = ({ navigation, route: { params } }: ScreenProps<'PlaceEdit'>) => {
+  const categories = useQuery(listCategories).data;
+  // The plain pin of "Other" claims nothing about a place that the user has not said.
+  const neutral = categories?.find(({ icon }) => icon === 'map-marker') ?? categories?.[0];
+  return (
+    <Loaded answer={useEditedRecord(getPlace, params)}>
+      {({ start }) =>
+        categories && (
+          <EditorPage
+            rules={placeForm}
+            initial={toPlaceDraft({ categoryId: neutral?.id, ...start })}
+            save={(draft) => savePlace(draft, params.id)}
+            onSaved={({ id, location }) => {
+              revealSaved(location);
+              if (params.id) navigation.goBack();
+              else navigation.replace('PlaceDetail', { id });
+            }}
+          >
+            <FormText name="name" label={t('common.name')} autoCapitalize="words" />
+            <LocationField />
+            <FormChips
+              name="categoryId"
+              label={t('places.category')}
+              options={categories.map(({ id, name, icon }) => ({ value: id, label: name, icon }))}
+            />
+            <RatingField />
+            <FormText name="note" label={t('common.note')} multiline />
+            <PhotosField limit={LIMITS.photos} />
+            <FormDate isOptional name="visitedAt" mode="date" label={t('places.visitDate')} />
+          </EditorPage>
+        )
+      }
+    </Loaded>
+  );
+};
+
+export default PlaceEditScreen;

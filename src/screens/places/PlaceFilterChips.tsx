@@ -1,0 +1,78 @@
+import Chip from '@/components/buttons/Chip';
+import ChipStrip from '@/components/buttons/ChipStrip';
+import type { Category } from '@/interfaces/recordInterfaces';
+import { MAX_RATING } from '@/services/forms/placeForm';
+import { ask } from '@/stores/dialogStore';
+import { t } from '@/translations/i18n';
+import { toggle } from '@/utils/toggle';
+
+import AreaChip from '../location/AreaChip';
+
+const SORTS = ['newest', 'rating', 'distance'] as const;
+
+export interface PlaceFilters {
+  categoryIds: string[];
+  minRating: number;
+  sort: (typeof SORTS)[number];
+}
+
+interface Props {
+  filters: PlaceFilters;
+  categories: Category[];
+  hasOrigin: boolean;
+  onChange(filters: PlaceFilters): void;
+}
+
+const PlaceFilterChips = ({ filters, categories, hasOrigin, onChange }: Props) => {
+  const { categoryIds, minRating, sort } = filters;
+
+  const chooseSort = async (): Promise<void> => {
+    const chosen = await ask({
+      title: t('places.sortBy'),
+      choices: SORTS.map((value) => ({
+        value,
+        label: t(`places.sorts.${value}`),
+        isMain: value === sort,
+        disabled: value === 'distance' && !hasOrigin,
+      })),
+    });
+    if (chosen) onChange({ ...filters, sort: chosen });
+  };
+
+  const chooseRating = async (): Promise<void> => {
+    const chosen = await ask({
+      title: t('places.minRating'),
+      choices: Array.from({ length: MAX_RATING + 1 }, (_, count) => ({
+        value: count,
+        label: count ? t('places.atLeast', { count }) : t('places.anyRating'),
+        isMain: count === minRating,
+      })),
+    });
+    if (chosen !== undefined) onChange({ ...filters, minRating: chosen });
+  };
+
+  return (
+    <ChipStrip>
+      <AreaChip />
+      <Chip opensMenu icon="sort" label={t(`places.sorts.${sort}`)} onPress={chooseSort} />
+      <Chip
+        opensMenu
+        icon="star-outline"
+        label={minRating ? t('places.atLeast', { count: minRating }) : t('places.rating')}
+        isSelected={minRating > 0}
+        onPress={chooseRating}
+      />
+      {categories.map(({ id, name, icon }) => (
+        <Chip
+          key={id}
+          label={name}
+          icon={icon}
+          isSelected={categoryIds.includes(id)}
+          onPress={() => onChange({ ...filters, categoryIds: toggle(categoryIds, id) })}
+        />
+      ))}
+    </ChipStrip>
+  );
+};
+
+export default PlaceFilterChips;

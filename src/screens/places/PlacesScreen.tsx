@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import IconButton from '@/components/buttons/IconButton';
+import PinCard from '@/components/cards/PinCard';
+import EmptyState from '@/components/feedback/EmptyState';
+import NoMatches from '@/components/feedback/NoMatches';
+import HeaderButtons from '@/components/layout/HeaderButtons';
+import ListPage from '@/components/layout/ListPage';
+import PagedList from '@/components/layout/PagedList';
+import { useArea } from '@/hooks/useArea';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useQuery } from '@/hooks/useQuery';
+import { listCategories } from '@/services/labelService';
+import { listPlaces } from '@/services/placeService';
+import { clearArea } from '@/stores/areaStore';
+import { t } from '@/translations/i18n';
+
+import PlaceFilterChips, { type PlaceFilters } from './PlaceFilterChips';
+import PlaceTile from './PlaceTile';
+
+const THREE_COLUMNS_FROM = 600;
+
+const PlacesScreen = () => {
+  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const { width } = useWindowDimensions();
+  const categories = useQuery(listCategories).data ?? [];
+  const { choice, area, origin } = useArea();
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<PlaceFilters>({
+    categoryIds: [],
+    minRating: 0,
+    sort: 'newest',
+  });
+  const [isGrid, setIsGrid] = useState(false);
+
+  // A deleted category no longer filters, and distance needs somewhere to measure from.
+  const categoryIds = chosen.categoryIds.filter((id) =>
+    categories.some((category) => category.id === id),
+  );
+  const { minRating } = chosen;
+  const order =
+    chosen.sort === 'distance' ? (origin ? { nearestTo: origin } : 'newest') : chosen.sort;
+  const filters = { categoryIds, minRating, sort: typeof order === 'string' ? order : chosen.sort };
+  const isFiltered =
+    text.trim() !== '' || categoryIds.length > 0 || minRating > 0 || area !== undefined;
+
+  const paged = usePagedQuery(
+    listPlaces,
+    { text, categoryIds, minRating, area, order },
+    { listKey: JSON.stringify([text, filters, choice]) },
+  );
+
+  const clearFilters = (): void => {
+    setText('');
+    setChosen({ ...chosen, categoryIds: [], minRating: 0 });
+    clearArea();
+  };
+
+  const Row = isGrid ? PlaceTile : PinCard;
+  const gridColumns = width < THREE_COLUMNS_FROM ? 2 : 3;
+
+  return (
+    <ListPage text={text} onChangeText={setText} placeholder={t('places.searchHint')}>
+      <HeaderButtons>
+        <IconButton
+          icon={isGrid ? 'view-list-outline' : 'view-grid-outline'}
+          label={t(isGrid ? 'places.asList' : 'places.asGrid')}
+          onPress={() => setIsGrid(!isGrid)}
+        />
+      </HeaderButtons>
+      <PlaceFilterChips
+        filters={filters}
+        categories={categories}
+        hasOrigin={origin !== null}
+        onChange={setChosen}
+      />
+      <PagedList
+        paged={paged}
+        columns={isGrid ? gridColumns : 1}
+        renderRow={(place) => (
+          <Row record={place} origin={origin} search={text} onPress={openRecord} />
+        )}
+        empty={
+          isFiltered ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon="map-marker-star-outline"
+              title={t('places.empty')}
+              message={t('places.emptyHint')}
+            >
+              <ActionButton
+                label={t('places.goToMap')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+              />
+            </EmptyState>
+          )
+        }
+      />
+      <IconButton
+        look="floating"
+        icon="plus"
+        label={t('places.add')}
+        onPress={() => navigation.navigate('PlaceEdit', {})}
+      />
+    </ListPage>
+  );
+};
+
+export default PlacesScreen;

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import AppText from '@/components/base/AppText';
+import ActionButton from '@/components/buttons/ActionButton';
+import Dialog from '@/components/feedback/Dialog';
+import Labelled from '@/components/inputs/Labelled';
+import TextBox from '@/components/inputs/TextBox';
+import { useAction } from '@/hooks/useAction';
+import { deleteAllData } from '@/services/eraseService';
+import { showNotice } from '@/stores/notices';
+import { startSession } from '@/stores/sessionStore';
+import { t } from '@/translations/i18n';
+import { describeError } from '@/utils/errors';
+
+const DeleteAllDialog = ({ onClose }: { onClose(): void }) => {
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  const deletion = useAction(
+    async () => {
+      await deleteAllData();
+      await startSession();
+      showNotice(t('settings.deleted'));
+    },
+    (error) => setProblem(describeError(error)),
+  );
+
+  return (
+    <Dialog title={t('settings.deleteAll')} onClose={onClose}>
+      <AppText>{t('settings.deleteAllMessage')}</AppText>
+      <Labelled label={t('settings.deleteAllField')} error={problem}>
+        <TextBox
+          label={t('settings.deleteAllField')}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Labelled>
+      <ActionButton
+        isMain
+        label={t('common.delete')}
+        disabled={typed.trim() !== t('settings.deleteAllWord')}
+        isBusy={deletion.isRunning}
+        onPress={deletion.run}
+      />
+      <ActionButton label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+};
+
+export default DeleteAllDialog;

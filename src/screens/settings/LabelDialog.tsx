@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import ActionButton from '@/components/buttons/ActionButton';
+import ButtonRow from '@/components/buttons/ButtonRow';
+import Chip, { type ChipProps } from '@/components/buttons/Chip';
+import Dialog from '@/components/feedback/Dialog';
+import Labelled from '@/components/inputs/Labelled';
+import TextBox from '@/components/inputs/TextBox';
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/translations/i18n';
+import { describeError } from '@/utils/errors';
+
+interface Props<Look extends string> {
+  title: string;
+  start: { name: string; look: Look };
+  lookLabel: string;
+  looks: (Pick<ChipProps, 'label' | 'icon' | 'color'> & { value: Look })[];
+  save(name: string, look: Look): Promise<void>;
+  onClose(): void;
+}
+
+/** Edits a group's name and colour, or a category's name and icon. */
+const LabelDialog = <Look extends string>({
+  title,
+  start,
+  lookLabel,
+  looks,
+  save,
+  onClose,
+}: Props<Look>) => {
+  const [name, setName] = useState(start.name);
+  const [look, setLook] = useState(start.look);
+  const [problem, setProblem] = useState<string | null>(null);
+  const submit = useAction(
+    () => save(name, look).then(onClose),
+    (error) => setProblem(describeError(error)),
+  );
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Labelled label={t('common.name')} error={problem}>
+        <TextBox
+          label={t('common.name')}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={() => submit.run()}
+        />
+      </Labelled>
+      <Labelled label={lookLabel}>
+        <ButtonRow>
+          {looks.map(({ value, ...chip }) => (
+            <Chip
+              key={value}
+              {...chip}
+              isSelected={value === look}
+              onPress={() => setLook(value)}
+            />
+          ))}
+        </ButtonRow>
+      </Labelled>
+      <ActionButton isMain label={t('common.save')} onPress={submit.run} />
+      <ActionButton label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+};
+
+export default LabelDialog;

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import IconButton from '@/components/buttons/IconButton';
+import Section from '@/components/cards/Section';
+import SectionRow from '@/components/cards/SectionRow';
+import ScrollPage from '@/components/layout/ScrollPage';
+import { useAction } from '@/hooks/useAction';
+import { useQuery } from '@/hooks/useQuery';
+import { CATEGORY_ICONS, type Category, type Group } from '@/interfaces/recordInterfaces';
+import {
+  listCategories,
+  listGroups,
+  nextGroupColor,
+  saveCategory,
+  saveGroup,
+  type Unsaved,
+} from '@/services/labelService';
+import { SWATCHES } from '@/theme/palette';
+import { t } from '@/translations/i18n';
+
+import { askToDeleteCategory, askToDeleteGroup } from './labelDeletion';
+import LabelDialog from './LabelDialog';
+
+const COLORS = (Object.keys(SWATCHES) as (keyof typeof SWATCHES)[]).map((name) => ({
+  value: SWATCHES[name] as string,
+  color: SWATCHES[name],
+  label: t(`labels.colors.${name}`),
+}));
+
+const ICONS = CATEGORY_ICONS.map((icon) => ({
+  value: icon,
+  icon,
+  label: t(`labels.icons.${icon}`),
+}));
+
+const LabelsScreen = () => {
+  const groups = useQuery(listGroups).data ?? [];
+  const categories = useQuery(listCategories).data ?? [];
+  const [group, setGroup] = useState<Unsaved<Group> | null>(null);
+  const [category, setCategory] = useState<Unsaved<Category> | null>(null);
+  const deleteGroup = useAction(askToDeleteGroup);
+  const deleteCategory = useAction(askToDeleteCategory);
+
+  const buttons = (name: string, onEdit: () => void, onDelete: () => void) => (
+    <View className="-my-1 -mr-2 flex-row">
+      <IconButton icon="pencil-outline" label={t('labels.edit', { name })} onPress={onEdit} />
+      <IconButton icon="delete-outline" label={t('labels.delete', { name })} onPress={onDelete} />
+    </View>
+  );
+
+  return (
+    <ScrollPage>
+      <Section title={t('labels.groups')}>
+        {groups.map((row) => (
+          <SectionRow key={row.id} icon="circle" iconColor={row.color} label={row.name}>
+            {buttons(
+              row.name,
+              () => setGroup(row),
+              () => deleteGroup.run(row),
+            )}
+          </SectionRow>
+        ))}
+        <SectionRow
+          icon="plus"
+          label={t('labels.addGroup')}
+          onPress={() => setGroup({ name: '', color: nextGroupColor(groups) })}
+        />
+      </Section>
+      <Section title={t('labels.categories')}>
+        {categories.map((row) => (
+          <SectionRow key={row.id} icon={row.icon} label={row.name}>
+            {buttons(
+              row.name,
+              () => setCategory(row),
+              () => deleteCategory.run(row, categories),
+            )}
+          </SectionRow>
+        ))}
+        <SectionRow
+          icon="plus"
+          label={t('labels.addCategory')}
+          onPress={() => setCategory({ name: '', icon: 'map-marker' })}
+        />
+      </Section>
+      {group && (
+        <LabelDialog
+          title={t('labels.group')}
+          start={{ name: group.name, look: group.color }}
+          lookLabel={t('labels.color')}
+          looks={COLORS}
+          save={(name, color) => saveGroup({ ...group, name, color })}
+          onClose={() => setGroup(null)}
+        />
+      )}
+      {category && (
+        <LabelDialog
+          title={t('places.category')}
+          start={{ name: category.name, look: category.icon }}
+          lookLabel={t('labels.icon')}
+          looks={ICONS}
+          save={(name, icon) => saveCategory({ ...category, name, icon })}
+          onClose={() => setCategory(null)}
+        />
+      )}
+    </ScrollPage>
+  );
+};
+
+export default LabelsScreen;

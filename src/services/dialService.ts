@@ -1,0 +1,153 @@
+import { createStore } from 'zustand/vanilla';
+
+import { removeCall, storeCalls } from '@/database/callQueries';
+import { withDatabase, withTransaction } from '@/database/connection';
+import {
+  findPendingCall,
+  markCallLogged,
+  storeCallDraft,
+  storeCallTimes,
+} from '@/database/pendingCallQueries';
+import { findSummary } from '@/database/summaries';
+import { appHost } from '@/device/appHost';
+import { deviceRegion, newId, onForegroundChange } from '@/device/system';
+import type { Unsubscribe } from '@/interfaces/deviceInterfaces';
+import type { CallSummary, LastNote } from '@/interfaces/queryInterfaces';
+import type { CallEntry } from '@/interfaces/recordInterfaces';
+import { t } from '@/translations/i18n';
+import { advance, LEAVE_WITHIN_MS, type CallEvent, type CallTimes } from '@/utils/callFlow';
+import { UserError } from '@/utils/errors';
+import { cleanPhone, isDialable, toTelUrl } from '@/utils/phones';
+import { createQueue } from '@/utils/serialQueue';
+
+import { track } from './analyticsService';
+import { saveCall } from './callService';
+import type { CallDraft } from './forms/callForm';
+import { changeRecords } from './libraryService';
+
+export interface PendingCall {
+  entry: CallSummary;
+  times: CallTimes;
+  draft: CallDraft | null;
+  previousNote: LastNote | null;
+}
+
+interface DialState {
+  pending: PendingCall | null;
+  /** The last entry that the 5 s rule discarded. */
+  discarded: CallEntry | null;
+}
+
+export const dialState = createStore<DialState>(() => ({ pending: null, discarded: null }));
+
+// Every step takes its turn, so that events act in the order in which they happened.
+const enqueue = createQueue();
+let waitTimer: ReturnType<typeof setTimeout> | undefined;
+
+const loadPending = (): Promise<PendingCall | null> =>
+  withDatabase(async (db) => {
+    const stored = await findPendingCall(db);
+    const entry = stored && (await findSummary(db, 'call', stored.callId));
+    if (!entry) return null;
+    const { leftAt, returnedAt, draft } = stored;
+    const contact = entry.contactId ? await findSummary(db, 'contact', entry.contactId) : null;
+    return {
+      entry,
+      times: { dialedAt: Date.parse(entry.startedAt), leftAt, returnedAt },
+      draft: draft === null ? null : (JSON.parse(draft) as CallDraft),
+      previousNote: contact?.lastNote ?? null,
+    };
+  });
+
+/** Runs a step on the pending call, if there is one. */
+const withPending = (step: (pending: PendingCall) => Promise<unknown>): Promise<void> =>
+  enqueue(async () => {
+    const { pending } = dialState.getState();
+    if (pending) await step(pending);
+  });
+
+const report = (type: CallEvent['type']): void => {
+  const at = Date.now();
+  // If a write fails, the entry is still stored as pending and the next launch offers it.
+  withPending(async (pending) => {
+    const { entry } = pending;
+    const times = advance(pending.times, { type, at });
+    if (times === pending.times) return;
+    dialState.setState(
+      times ? { pending: { ...pending, times } } : { pending: null, discarded: entry },
+    );
+    await withTransaction((db) =>
+      times ? storeCallTimes(db, entry.id, times) : removeCall(db, entry.id),
+    );
+  }).catch(() => undefined);
+};
+
+/** Stores a pending entry, then opens the phone app. Does nothing while another is pending. */
+export const dial = (typedNumber: string, contactId: string | null): Promise<void> =>
+  enqueue(async () => {
+    const number = cleanPhone(typedNumber);
+    if (!isDialable(number)) throw new UserError(t('invalid.phone'));
+    if (dialState.getState().pending) return;
+
+    const times = { dialedAt: Date.now(), leftAt: null, returnedAt: null };
+    const entry: CallEntry = {
+      id: newId(),
+      contactId,
+      number,
+      direction: 'outgoing',
+      startedAt: new Date(times.dialedAt).toISOString(),
+      durationSec: 0,
+      outcome: null,
+      note: '',
+      state: 'pending',
+      reminder: null,
+    };
+    await withTransaction(async (db) => {
+      await storeCalls(db, [entry], deviceRegion());
+      await storeCallTimes(db, entry.id, times);
+    });
+    dialState.setState({ pending: await loadPending() });
+
+    clearTimeout(waitTimer);
+    waitTimer = setTimeout(() => report('waited'), LEAVE_WITHIN_MS + 100);
+    // With no phone app, or a cancelled prompt, the app stays in front and the 5 s rule applies.
+    appHost.openOutside(toTelUrl(number)).catch(() => undefined);
+    track('call_dialed');
+  });
+
+export const keepDraft = (draft: CallDraft): Promise<void> =>
+  withPending(async (pending) => {
+    dialState.setState({ pending: { ...pending, draft } });
+    await withTransaction((db) => storeCallDraft(db, pending.entry.id, JSON.stringify(draft)));
+  });
+
+const settle = (step: (id: string) => Promise<unknown>): Promise<void> =>
+  withPending(async ({ entry }) => {
+    await step(entry.id);
+    dialState.setState({ pending: null });
+  });
+
+export const logPendingCall = (draft: CallDraft): Promise<void> =>
+  settle((id) => saveCall(draft, id));
+
+/** The entry stays logged, with no duration and no note. */
+export const dismissPendingCall = (): Promise<void> =>
+  settle((id) => changeRecords((db) => markCallLogged(db, id)));
+
+export const discardPendingCall = (): Promise<void> =>
+  settle((id) => withTransaction((db) => removeCall(db, id)));
+
+/** Picks up a call that was pending when the app last closed. */
+export const resumePendingCall = async (): Promise<void> => {
+  await enqueue(async () => dialState.setState({ pending: await loadPending(), discarded: null }));
+  report('launched');
+};
+
+/** Follows the app's leaving and returning from now on. */
+export const startCallFlow = (): Unsubscribe => {
+  const stop = onForegroundChange((isInFront) => report(isInFront ? 'returned' : 'left'));
+  return () => {
+    stop();
+    clearTimeout(waitTimer);
+  };
+};

@@ -1,0 +1,15 @@
+import { countUnlocated, queryMarkers, queryPinBounds } from '@/database/markerQueries';
+import { countNearby, queryNearby } from '@/database/nearbyQueries';
+import { searchRecords } from '@/database/searchQueries';
+import { findSummary } from '@/database/summaries';
+import type { PinTarget } from '@/interfaces/queryInterfaces';
+
+import { reader } from './libraryService';
+
+export const listMarkers = reader(queryMarkers);
+export const getPinBounds = reader(queryPinBounds);
+export const countOffMap = reader(countUnlocated);
+export const summarizeNearby = reader(countNearby);
+export const listNearby = reader(queryNearby);
+export const searchLibrary = reader(searchRecords);
+export const getPin = reader((db, { kind, id }: PinTarget) => findSummary(db, kind, id));

@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+import { clearArea } from './areaStore';
+import { restoreMap } from './mapStore';
+
+/** Counts fresh starts. The screens are keyed by it, so that nothing typed or shown outlives one. */
+export const useSession = create(() => 0);
+
+/** Puts the screens as they are at a launch. */
+export const startSession = async (): Promise<void> => {
+  clearArea();
+  await restoreMap();
+  useSession.setState((session) => session + 1);
+};

@@ -1,0 +1,33 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { t } from '@/translations/i18n';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+/** The local day of an instant, or a calendar day as it is: "Today", "Mon 3 Mar", "3 Mar 2025". */
+export const formatDay = (iso: string, now: number): string => {
+  const date = parseISO(iso);
+  const nearDay = NEAR_DAYS[differenceInCalendarDays(date, now) + 1];
+  if (nearDay) return t(`dates.${nearDay}`);
+  return format(
+    date,
+    date.getFullYear() === new Date(now).getFullYear() ? 'EEE d MMM' : 'd MMM yyyy',
+  );
+};
+
+export const formatTime = (iso: string): string => format(parseISO(iso), 'HH:mm');
+
+export const formatMoment = (iso: string, now: number): string =>
+  `${formatDay(iso, now)}, ${formatTime(iso)}`;
+
+/** The local calendar day, as yyyy-MM-dd. */
+export const toCalendarDay = (date: Date): string => format(date, 'yyyy-MM-dd');
+
+export const isDue = (dueAt: string, now: number): boolean => Date.parse(dueAt) <= now;
+
+export const describeFollowUp = (dueAt: string, now: number): string =>
+  t(isDue(dueAt, now) ? 'reminders.overdueAt' : 'reminders.dueAt', {
+    when: formatMoment(dueAt, now),
+  });

@@ -1,0 +1,28 @@
+import { fold } from './fold';
+
+export const MAX_DURATION_SEC = 24 * 60 * 60;
+
+const CLOCK = /^(?:(\d+):(?=\d\d:))?(\d+):([0-5]\d)$/;
+const MINUTES = /^\d+(?:[.,]\d+)?$/;
+const WORDS =
+  /^(?:(\d+(?:[.,]\d+)?)h(?:ours?|rs?)?)?(?:(\d+(?:[.,]\d+)?)m(?:in(?:ute)?s?)?)?(?:(\d+)s(?:ec(?:ond)?s?)?)?$/;
+
+const toNumber = (digits = '0'): number => Number(digits.replace(',', '.'));
+
+/** Seconds from "4:30", "1:04:30", "5" (minutes) or "1 h 5 min". Empty is 0; unreadable is null. */
+export const parseDuration = (text: string): number | null => {
+  const typed = fold(text).trim();
+  if (MINUTES.test(typed)) return Math.round(toNumber(typed) * 60);
+  const parts = CLOCK.exec(typed) ?? WORDS.exec(typed.replace(/\s+(?=[a-z])|([a-z])\s+/g, '$1'));
+  return (
+    parts && Math.round(toNumber(parts[1]) * 3600 + toNumber(parts[2]) * 60 + toNumber(parts[3]))
+  );
+};
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** "4:30" or "1:04:30", which `parseDuration` reads back. */
+export const formatDuration = (seconds: number): string => {
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+};

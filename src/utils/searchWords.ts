@@ -1,0 +1,53 @@
+import { t } from '@/translations/i18n';
+
+import { UserError } from './errors';
+import { fold } from './fold';
+
+export const MAX_SEARCH_LENGTH = 200;
+
+/** A folded word to look for. Its `digits` also match, since phones are stored unpunctuated. */
+export interface SearchWord {
+  text: string;
+  digits?: string;
+}
+
+const PHONE_LIKE = /^[\d\s+()./-]+$/;
+const SNIPPET_LEAD = 24;
+
+export const toSearchWords = (text: string): SearchWord[] => {
+  if (text.length > MAX_SEARCH_LENGTH) {
+    throw new UserError(t('invalid.searchTooLong', { limit: MAX_SEARCH_LENGTH }));
+  }
+  const folded = fold(text);
+  const isPhone = PHONE_LIKE.test(folded) && /\d/.test(folded);
+  // The "(0)" of "+49 (0)30" is in neither form of the number.
+  const words = (isPhone ? folded.replace('(0)', ' ') : folded).split(/\s+/);
+  return [...new Set(words)].flatMap((word) => {
+    const digits = PHONE_LIKE.test(word) ? word.replace(/\D/g, '') : '';
+    if (!word || (isPhone && !digits)) return [];
+    return digits && digits !== word ? { text: word, digits } : { text: word };
+  });
+};
+
+/** The note from shortly before its first match, or null when no word of the search is in it. */
+export const snippetOf = (note: string, search: string): string | null => {
+  const folded = fold(note);
+  const matchAt = Math.min(
+    ...toSearchWords(search.slice(0, MAX_SEARCH_LENGTH))
+      .map((word) => folded.indexOf(word.text))
+      .filter((index) => index >= 0),
+  );
+  if (matchAt === Infinity) return null;
+
+  // Folding changes lengths, so bisect for the same spot in the note as typed.
+  let [low, high] = [0, note.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (fold(note.slice(0, middle)).length < matchAt) low = middle + 1;
+    else high = middle;
+  }
+
+  if (low <= SNIPPET_LEAD) return note.replace(/\s+/g, ' ');
+  const lead = note.slice(low - SNIPPET_LEAD, low).replace(/^\S*\s|^[\udc00-\udfff]/, '');
+  return `…${lead}${note.slice(low)}`.replace(/\s+/g, ' ');
+};

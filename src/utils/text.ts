@@ -1,0 +1,44 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+
+import { fold } from './fold';
+
+// No character that people type takes more UTF-16 units than this, family emoji included.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+/** Counts characters as people do, and stops as soon as the answer is known. */
+export const fitsIn = (text: string, limit: number): boolean => {
+  if (text.length <= limit) return true;
+  if (text.length > limit * MAX_UNITS_PER_CHARACTER) return false;
+  const characters = graphemeSegments(text);
+  for (let count = 0; count <= limit; count++) if (characters.next().done) return true;
+  return false;
+};
+
+// Control characters, byte order marks, zero-width spaces and direction overrides.
+const STRAY = /[\0-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+/** Typed or pasted text with plain line breaks and nothing stray in or around it. */
+export const cleanText = (text: string): string =>
+  text.replace(STRAY, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
+
+export const cleanLine = (text: string): string =>
+  cleanText(text.replace(/[\u200e\u200f]/g, '')).replace(/\s+/g, ' ');
+
+export const NO_LETTER = '#';
+
+/** What a name is ordered by. Its first character is the letter that it is listed under. */
+export const sortKeyOf = (name: string): string => {
+  const key = fold(name).replace(/^[^\p{L}\p{N}]+/u, '');
+  return /^\p{L}/u.test(key) ? key : NO_LETTER + key;
+};
+
+/** The first letters of a name's first and last words, or else its first character. */
+export const initialsOf = (name: string): string => {
+  const letters = name.split(' ').flatMap((word) => word.match(/\p{L}\p{M}*/u) ?? []);
+  const initials = (letters[0] ?? '') + (letters.length > 1 ? letters[letters.length - 1] : '');
+  return initials.toUpperCase() || (graphemeSegments(name).next().value?.segment ?? '');
+};
+
+/** The parts that are there, as one line: "Friends · near Sintra". */
+export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

@@ -1,0 +1,70 @@
+import type { Point, Viewport } from '@/interfaces/geoInterfaces';
+import type { WorldPoint } from '@/interfaces/queryInterfaces';
+
+import { toRadians } from './distance';
+import { toWorld, unitsPerPoint, wrapOffset } from './mercator';
+
+/** Points to the right of, and below, the centre of the map. */
+export interface ScreenPoint {
+  right: number;
+  down: number;
+}
+
+export interface View {
+  center: WorldPoint;
+  /** The ground under the map's corners, clockwise. Their x may lie outside the world. */
+  corners: WorldPoint[];
+  /** Where the copy of a point that is nearest to the camera appears. */
+  toScreen(point: WorldPoint): ScreenPoint;
+  toGround(point: ScreenPoint): WorldPoint;
+}
+
+// The eye is this many map heights from the centre: a vertical field of view of 36.87°.
+const EYE_DISTANCE = 1.5;
+
+/** The one definition of what a tilted, turned map shows, for markers and area filters alike. */
+export const viewOf = ({ camera, size }: Viewport): View => {
+  const center = toWorld(camera);
+  const scale = unitsPerPoint(camera.zoom);
+  const eye = EYE_DISTANCE * size.height;
+  const tiltSin = Math.sin(toRadians(camera.tilt));
+  const tiltCos = Math.cos(toRadians(camera.tilt));
+  const turnSin = Math.sin(toRadians(camera.bearing));
+  const turnCos = Math.cos(toRadians(camera.bearing));
+
+  const toScreen = ({ x, y }: WorldPoint): ScreenPoint => {
+    const east = wrapOffset(x - center.x) / scale;
+    const south = (y - center.y) / scale;
+    const ahead = east * turnSin - south * turnCos;
+    // Ground behind the eye lands far off screen instead of being mirrored onto it.
+    const magnification = eye / Math.max(eye + ahead * tiltSin, 1);
+    return {
+      right: (east * turnCos + south * turnSin) * magnification,
+      down: -ahead * tiltCos * magnification,
+    };
+  };
+
+  const toGround = ({ right, down }: ScreenPoint): WorldPoint => {
+    const ahead = (-down * eye) / (eye * tiltCos + down * tiltSin);
+    const aside = (right * (eye + ahead * tiltSin)) / eye;
+    return {
+      x: center.x + (aside * turnCos + ahead * turnSin) * scale,
+      y: center.y + (aside * turnSin - ahead * turnCos) * scale,
+    };
+  };
+
+  const [right, down] = [size.width / 2, size.height / 2];
+  const corners = [
+    { right: -right, down: -down },
+    { right, down: -down },
+    { right, down },
+    { right: -right, down },
+  ].map(toGround);
+
+  return { center, corners, toScreen, toGround };
+};
+
+export const isInView = (viewport: Viewport, point: Point): boolean => {
+  const { right, down } = viewOf(viewport).toScreen(toWorld(point));
+  return Math.abs(right) <= viewport.size.width / 2 && Math.abs(down) <= viewport.size.height / 2;
+};
