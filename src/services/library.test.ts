@@ -17,9 +17,6 @@ import { hasRecords, openLibrary } from './libraryService';
 import { listMarkers, searchLibrary, summarizeNearby } from './mapService';
 import { listPlaces, savePlace } from './placeService';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('@/device/notifier', () => ({ notifier: {} }));
 
 const PAGE = { offset: 0, limit: 50 };

@@ -1,5 +1,5 @@
 import type { Camera, Point, Viewport } from '@/interfaces/geoInterfaces';
-import type { WorldBox, WorldPoint } from '@/interfaces/queryInterfaces';
+import type { PinBounds, WorldBox, WorldPoint } from '@/interfaces/queryInterfaces';
 
 import { MAX_ZOOM, MIN_ZOOM, PIN_SIZE } from './mapLimits';
 import { boxAround, cornersOf, fromWorld, toWorld, WORLD_SIZE } from './mercator';
@@ -47,13 +47,14 @@ export const framePoint = (frame: Frame, point: Point, zoom: number): Camera =>
   centeredOn(frame, toWorld(point), zoom);
 
 /** The closest camera, at the same tilt and bearing, that shows the whole box uncovered. */
-export const frameBox = (frame: Frame, box: WorldBox, maxZoom = MAX_ZOOM): Camera => {
+export const frameBox = (frame: Frame, box: WorldBox | PinBounds, maxZoom = MAX_ZOOM): Camera => {
   const middle = { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 };
   for (let zoom = maxZoom; zoom > MIN_ZOOM; zoom -= ZOOM_STEP) {
     const camera = centeredOn(frame, middle, zoom);
     if (showsClearly({ ...frame, camera }, cornersOf(box))) return camera;
   }
-  return { ...frame.camera, ...fromWorld(middle), zoom: MIN_ZOOM };
+  // No zoom fits the whole world on a phone, so look to where most of the pins are.
+  return { ...frame.camera, ...fromWorld('mean' in box ? box.mean : middle), zoom: MIN_ZOOM };
 };
 
 export const boxOfPoints = (points: Point[]): WorldBox => boxAround(points.map(toWorld));

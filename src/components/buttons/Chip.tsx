@@ -31,7 +31,7 @@ const Chip = ({ label, onPress, icon, color, isSelected, disabled, opensMenu }: 
       className={`min-h-11 max-w-full justify-center active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3 shadow-sm ${
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border border-page px-3 shadow-sm ${
           isSelected ? 'bg-accent' : 'bg-card'
         }`}
       >

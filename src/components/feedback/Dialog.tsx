@@ -13,7 +13,7 @@ interface Props {
 /** A centred card over the screen. */
 const Dialog = ({ title, onClose, children }: Props) => (
   <Overlay title={title} onClose={onClose} className="justify-center p-4">
-    <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl bg-page">
+    <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
         <AppText variant="title">{title}</AppText>
         {children}

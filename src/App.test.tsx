@@ -1,0 +1,33 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import App from './App';
+
+jest.mock('@/map/atlas/AtlasSurface', () => jest.requireActual('../test/map/RecordingSurface'));
+jest.mock('@/device/notifier', () => ({
+  notifier: { isAllowed: async () => false, list: async () => [], onOpened: () => () => undefined },
+}));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
+}));
+
+const PATIENT = { timeout: 30_000 };
+const press = async (name) => fireEvent.press(await screen.findByLabelText(name, {}, PATIENT));
+
+test('denied camera or library access points to system settings', async () => {
+  render(<App />);
+  await screen.findByText('Add your first contact or place', {}, PATIENT);
+  await press('Add contact');
+  for (const [button, message] of [
+    ['Take photo', 'Camera access is off'],
+    ['Choose photo', 'Photo library access is off'],
+  ]) {
+    await press(button);
+    await screen.findByText(message, {}, PATIENT);
+    await press('Open settings');
+  }
+  await screen.findByLabelText('Take photo');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(2);
+}, 180_000);
