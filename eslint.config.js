@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const atlasBuilder = require('./scripts/atlas/package.json');
+
 // Each folder of src/ imports only from the ones before it.
 const LAYERS = [
   'interfaces',
@@ -54,5 +56,15 @@ module.exports = defineConfig([
   {
     files: ['*.js', '{scripts,plugins,bench,e2e,test}/**', '**/*.test.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    // The atlas builder has a package of its own, installed only to rebuild the map data.
+    files: ['scripts/atlas/**'],
+    rules: {
+      'import/no-unresolved': [
+        'error',
+        { ignore: Object.keys({ ...atlasBuilder.dependencies, ...atlasBuilder.devDependencies }) },
+      ],
+    },
   },
 ]);

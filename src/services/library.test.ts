@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { withTransaction } from '@/database/connection';
 import { storeRecords } from '@/database/libraryQueries';
