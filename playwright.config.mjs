@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { EMPTY_APP, SAMPLE_APP } from './e2e/servers.mjs';
 import { launchOptions } from './scripts/chromium.mjs';
-
-const PORT = Number(process.env.E2E_PORT ?? 4173);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,10 +11,13 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${PORT}`,
+    baseURL: EMPTY_APP.url,
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     launchOptions,
   },
-  webServer: { command: `node scripts/serve.mjs dist ${PORT}`, port: PORT },
+  webServer: [EMPTY_APP, SAMPLE_APP].map(({ folder, port }) => ({
+    command: `node scripts/serve.mjs ${folder} ${port}`,
+    port,
+  })),
 });
