@@ -5,11 +5,12 @@ export const drive = (page) => {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   const field = (name) => page.getByRole('textbox', { name, exact: true });
   const text = (words) => page.getByText(words).filter({ visible: true });
+  const heading = (name) => page.getByRole('heading', { name, exact: true });
   const press = (name) => button(name).click();
   const tab = (name) => page.getByRole('tab', { name }).click();
   const save = async (name) => {
     await press('Save');
-    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expect(heading(name)).toBeVisible();
   };
   const logCall = async (note) => {
     await press('Log a call');
@@ -24,5 +25,23 @@ export const drive = (page) => {
       await field(label).fill(value);
     await save(name);
   };
-  return { button, field, text, press, tab, save, logCall, addContact };
+  const choosePhotos = async (...files) => {
+    const chooser = page.waitForEvent('filechooser');
+    await press('Choose photo');
+    await (await chooser).setFiles(files);
+    await expect(button(`Remove photo ${files.length}`)).toBeVisible();
+  };
+  return {
+    page,
+    button,
+    field,
+    text,
+    heading,
+    press,
+    tab,
+    save,
+    logCall,
+    addContact,
+    choosePhotos,
+  };
 };
