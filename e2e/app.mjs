@@ -18,9 +18,9 @@ export const drive = (page) => {
     await press('Save');
     await expect(button('All calls')).toBeVisible();
   };
-  const addContact = async (name, fields) => {
-    await tab('Contacts');
-    await press('Add contact');
+  const adder = (tabName, buttonName) => async (name, fields) => {
+    await tab(tabName);
+    await press(buttonName);
     for (const [label, value] of Object.entries({ Name: name, ...fields }))
       await field(label).fill(value);
     await save(name);
@@ -31,6 +31,7 @@ export const drive = (page) => {
     await (await chooser).setFiles(files);
     await expect(button(`Remove photo ${files.length}`)).toBeVisible();
   };
+  const mapIsDrawn = () => expect(page.locator('[data-testid=atlas][data-idle]')).toBeVisible();
   return {
     page,
     button,
@@ -41,7 +42,9 @@ export const drive = (page) => {
     tab,
     save,
     logCall,
-    addContact,
+    addContact: adder('Contacts', 'Add contact'),
+    addPlace: adder('Places', 'Add place'),
     choosePhotos,
+    mapIsDrawn,
   };
 };
