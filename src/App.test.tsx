@@ -1,13 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
 
+import { links } from '../test/phone/linking';
 import App from './App';
 
 jest.mock('@/map/atlas/AtlasSurface', () => jest.requireActual('../test/map/RecordingSurface'));
-jest.mock('@/device/notifier', () => ({
-  notifier: { isAllowed: async () => false, list: async () => [], onOpened: () => () => undefined },
-}));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
@@ -29,5 +25,5 @@ test('denied camera or library access points to system settings', async () => {
     await press('Open settings');
   }
   await screen.findByLabelText('Take photo');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(2);
+  expect(links.opened).toEqual(['app-settings:', 'app-settings:']);
 }, 180_000);

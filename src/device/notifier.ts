@@ -25,6 +25,11 @@ const ensureChannel = async (): Promise<void> => {
   });
 };
 
+const isChannelOff = async (): Promise<boolean> =>
+  Platform.OS === 'android' &&
+  (await Notifications.getNotificationChannelAsync(CHANNEL))?.importance ===
+    Notifications.AndroidImportance.NONE;
+
 const toAlert = ({ identifier, content }: Notifications.NotificationRequest): Alert => ({
   id: identifier,
   title: content.title ?? '',
@@ -34,7 +39,8 @@ const toAlert = ({ identifier, content }: Notifications.NotificationRequest): Al
 
 export const notifier: Notifier = {
   caveat: Platform.OS === 'android' && Platform.Version >= ANDROID_12 ? 'needsExactAlarms' : null,
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  isAllowed: async () =>
+    (await Notifications.getPermissionsAsync()).granted && !(await isChannelOff()),
   async ask() {
     await ensureChannel();
     await Notifications.requestPermissionsAsync();

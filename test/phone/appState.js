@@ -1,0 +1,24 @@
+// React Native's AppState.
+const listeners = new Set();
+
+const AppState = {
+  currentState: 'active',
+  addEventListener(type, listener) {
+    if (type === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+};
+
+export default AppState;
+
+/** Moves the app to 'active', 'background' or, on iOS, 'inactive'. */
+export const setAppState = (state) => {
+  if (state === AppState.currentState) return;
+  AppState.currentState = state;
+  [...listeners].forEach((listener) => listener(state));
+};
+
+export const reset = () => {
+  listeners.clear();
+  AppState.currentState = 'active';
+};

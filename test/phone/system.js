@@ -1,0 +1,22 @@
+// The phone's system for one test file: at the start of each test, the app has never run on it.
+import * as appState from './appState';
+import * as linking from './linking';
+import * as localization from './localization';
+import * as location from './location';
+import * as network from './network';
+import * as notifications from './notifications';
+
+const STAND_INS = {
+  'react-native/Libraries/AppState/AppState': appState,
+  'expo-linking': linking,
+  'expo-localization': localization,
+  'expo-location': location,
+  'expo-network': network,
+  'expo-notifications': notifications,
+};
+
+for (const [name, standIn] of Object.entries(STAND_INS)) {
+  jest.doMock(name, () => standIn);
+  standIn.reset();
+  beforeEach(() => void standIn.reset());
+}
