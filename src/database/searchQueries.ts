@@ -22,8 +22,8 @@ export const searchRecords = async (db: Db, text: string, limit: number): Promis
   const startsWith = sql`sort_key BETWEEN ${start} AND ${start + LAST_CHARACTER}`;
   const inName = nameMatches(text);
   const tiers: [Summary['kind'], Sql][] = [
-    ['contact', startsWith],
-    ['place', startsWith],
+    ['contact', sql`${inName} AND ${startsWith}`],
+    ['place', sql`${inName} AND ${startsWith}`],
     ['contact', sql`${inName} AND NOT ${startsWith}`],
     ['place', sql`${inName} AND NOT ${startsWith}`],
     ['contact', sql`${contactCondition({ text })} AND NOT ${inName}`],

@@ -1,0 +1,122 @@
+import * as fc from 'fast-check';
+
+import { fold } from '@/utils/fold';
+import { toSearchWords } from '@/utils/searchWords';
+import { sortKeyOf } from '@/utils/text';
+
+import { forAll, inputsFor } from '../../test/queries/inputs';
+import { expectRanked, holdsWords, scanOf } from '../../test/queries/plainScan';
+import {
+  ask,
+  at,
+  call,
+  contact,
+  idsOf,
+  listIds,
+  mixedLibrary,
+  openWith,
+  place,
+} from '../../test/queries/records';
+import { queryCalls } from './callQueries';
+import { removeContact } from './contactQueries';
+import { storeGroups } from './labelQueries';
+import { searchRecords } from './searchQueries';
+
+const search = async (text, limit = 50) => idsOf(await ask(searchRecords, text, limit));
+
+describe('search forgives case and accents, and has no wildcards', () => {
+  const NAMES = Object.entries({
+    alvaro: 'Álvaro',
+    laetitia: 'Lætitia',
+    lukasz: 'Łukasz',
+    isik: 'Işık',
+    федор: 'Фёдор',
+    太郎: '田中太郎',
+    '50%': '50% off',
+    a_b: 'a_b',
+    '*': 'x*y',
+    '#': 'Flat #2',
+    '[a]': 'Gate [A]',
+    "'": 'O’Brien',
+  });
+  const names = [...NAMES.map(([, name]) => name), 'axb', '500 Club'];
+  beforeAll(() => openWith({ contacts: names.map((name) => contact(name)) }));
+
+  test.each(NAMES)('%s finds only %s', async (text, name) => {
+    expect(await search(text)).toEqual([name]);
+  });
+
+  test('blank text finds nothing', async () => {
+    expect(await search('  ')).toEqual([]);
+  });
+});
+
+describe('search covers every field', () => {
+  beforeEach(() =>
+    openWith({
+      groups: [{ id: 'group', name: 'Climbers', color: '#006400' }],
+      contacts: [
+        contact('Ana', { notes: 'Has a rooftop', groupIds: ['group'], email: 'ar@example.org' }),
+        contact('Ben', { phones: ['+49 (30) 555-0100'], location: at(1, 1, 'Torstraße 5') }),
+      ],
+      places: [place('Park', { note: 'ROOFTOP bar', location: at(2, 2, 'Rua Augusta 100') })],
+      calls: [call('call', { contactId: 'Ana', note: 'About the rooftop' })],
+    }),
+  );
+
+  test.each([
+    ['rooftop ', ['Ana', 'Park', 'call']],
+    ['climb', ['Ana']],
+    ['coffee', ['Park']],
+    ['@example', ['Ana']],
+    ['torstrasse', ['Ben']],
+    ['augusta', ['Park']],
+    ['5550100', ['Ben']],
+    ['030 555-0100', ['Ben']],
+    ['oofto imber', ['Ana']],
+    ['bar climbers', []],
+  ])('"%s" finds %j', async (text, ids) => {
+    expect(await search(text)).toEqual(ids);
+  });
+
+  test('a renamed group is found by its new name only', async () => {
+    await ask(storeGroups, [{ id: 'group', name: 'Choir', color: '#006400' }]);
+    expect([await search('choir'), await search('climb')]).toEqual([['Ana'], []]);
+  });
+
+  test("a deleted contact's name leaves search", async () => {
+    expect(await listIds(queryCalls, { text: 'ana' })).toEqual(['call']);
+    await ask(removeContact, 'Ana');
+    expect([await search('ana'), await listIds(queryCalls, { text: 'ana' })]).toEqual([[], []]);
+    expect(await search('rooftop')).toEqual(['Park', 'call']);
+  });
+});
+
+test('names come first, and among them those that start with the text', async () => {
+  await openWith({
+    contacts: [contact('Abe', { notes: 'Rose grower' }), contact('Ambrose'), contact('🌹 Rose')],
+    places: [place('Alley', { note: 'Roses' }), place('A Rose Bar'), place('Rose Garden')],
+    calls: [call('call', { note: 'Order roses' })],
+  });
+  const ranked = ['🌹 Rose', 'Rose Garden', 'Ambrose', 'A Rose Bar', 'Abe', 'Alley', 'call'];
+  expect(await search('rose')).toEqual(ranked);
+  expect(await search('rose', 3)).toEqual(ranked.slice(0, 3));
+});
+
+test('results and their order agree with a plain scan', async () => {
+  const library = mixedLibrary();
+  const scan = scanOf(library);
+  await openWith(library);
+  const texts = inputsFor(library).text.filter((text) => toSearchWords(text).length > 0);
+
+  await forAll(texts, fc.constantFrom(5, 55, 1000), async (text, limit) => {
+    const calls = scan.calls({}).filter((entry) => holdsWords(entry.text, text));
+    const records = [...scan.contacts({ text }), ...scan.places({ text }), ...calls];
+    const rankOf = ({ kind, name, startedAt }) => {
+      if (kind === 'call') return [3, kind, -Date.parse(startedAt)];
+      if (!holdsWords(fold(name), text)) return [2, kind, sortKeyOf(name)];
+      return [sortKeyOf(name).startsWith(fold(text).trim()) ? 0 : 1, kind, sortKeyOf(name)];
+    };
+    expectRanked(await search(text, limit), records, rankOf, limit);
+  });
+});

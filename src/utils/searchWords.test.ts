@@ -1,0 +1,26 @@
+import { UserError } from './errors';
+import { MAX_SEARCH_LENGTH, snippetOf, toSearchWords } from './searchWords';
+
+test.each([
+  [' Álvaro  REIS alvaro ', [{ text: 'alvaro' }, { text: 'reis' }]],
+  ['ana 555-0100', [{ text: 'ana' }, { text: '555-0100', digits: '5550100' }]],
+  ['+49 (0)30 - 5', [{ text: '+49', digits: '49' }, { text: '30' }, { text: '5' }]],
+  ['-', [{ text: '-' }]],
+  ['', []],
+])('the words of "%s"', (text, words) => {
+  expect(toSearchWords(text)).toEqual(words);
+});
+
+test('a search that is too long is refused, not cut', () => {
+  expect(() => toSearchWords('a'.repeat(MAX_SEARCH_LENGTH + 1))).toThrow(UserError);
+});
+
+test.each([
+  ['A rooftop\nbar', 'bar ', 'A rooftop bar'],
+  ['Ask for the table at the very back of the rooftop', 'ROOFTOP', '…the very back of the rooftop'],
+  [`${'Weiß '.repeat(30)}then ask for Łukasz`, 'lukasz', '…Weiß Weiß then ask for Łukasz'],
+  [`${'🌻'.repeat(30)}xrose`, 'rose', `…${'🌻'.repeat(11)}xrose`],
+  ['A rooftop bar', 'cellar', null],
+])('the snippet of %j for "%s" starts shortly before the match', (note, search, snippet) => {
+  expect(snippetOf(note, search)).toBe(snippet);
+});
