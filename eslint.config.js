@@ -2,8 +2,6 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const atlasBuilder = require('./scripts/atlas/package.json');
-
 // Each folder of src/ imports only from the ones before it.
 const LAYERS = [
   'interfaces',
@@ -57,14 +55,14 @@ module.exports = defineConfig([
     files: ['*.js', '{scripts,plugins,bench,e2e,test}/**', '**/*.test.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
-  {
-    // The atlas builder has a package of its own, installed only to rebuild the map data.
-    files: ['scripts/atlas/**'],
+  // These have packages of their own, which are installed only to run them.
+  ...['scripts/atlas', 'bench'].map((folder) => ({
+    files: [`${folder}/**`],
     rules: {
       'import/no-unresolved': [
         'error',
-        { ignore: Object.keys({ ...atlasBuilder.dependencies, ...atlasBuilder.devDependencies }) },
+        { ignore: Object.keys(require(`./${folder}/package.json`).dependencies) },
       ],
     },
-  },
+  })),
 ]);
