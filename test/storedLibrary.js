@@ -5,6 +5,12 @@ import { withDatabase } from '@/database/connection';
 import { contactsAfter } from '@/database/contactQueries';
 import { queryCategories, queryGroups } from '@/database/labelQueries';
 import { placesAfter } from '@/database/placeQueries';
+import { pickPhotos } from '@/device/photoPicker';
+import { commitWithPhotos } from '@/services/photoService';
+import { openStorage } from '@/services/storageService';
+
+import { appFiles } from './phone/fileSystem';
+import { photoAccess } from './phone/images';
 
 const ALL = -1;
 const CALL_FIELDS =
@@ -25,3 +31,30 @@ export const readRecords = () =>
       ),
     };
   });
+
+/** The files that the records' photos need, sorted. */
+export const photoFilesOf = ({ contacts, places }) =>
+  [...contacts.flatMap(({ photoUri }) => photoUri ?? []), ...places.flatMap((p) => p.photoUris)]
+    .flatMap((name) => [name, `thumbnail-${name}`])
+    .map((name) => `document/library-photos/${name}`)
+    .sort();
+
+/** The paths of the app's files, sorted. */
+export const filesOnDisk = (folder = '') =>
+  Object.keys(appFiles.read())
+    .filter((path) => path.startsWith(folder))
+    .sort();
+
+/** Opens storage as a launch does, and waits for its tidying. */
+export const openAndTidy = async () => {
+  await openStorage();
+  // A save takes its turn after the sweep.
+  await commitWithPhotos([], async () => ({ previousPhotos: [] }));
+};
+
+/** A photo from the user's library, as an editor holds it. */
+export const pickPhoto = async (image = { width: 4000, height: 3000 }) => {
+  photoAccess.choice = [image];
+  const [uri] = await pickPhotos('library', 1);
+  return { uri };
+};

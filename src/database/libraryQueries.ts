@@ -30,6 +30,13 @@ export const countRecords = (db: Db): Promise<number> =>
       + (SELECT count(*) FROM calls) AS count`,
   );
 
+export const queryPhotoNames = async (db: Db): Promise<string[]> => {
+  const rows = await db.all<{ name: string }>(sql`
+    SELECT photo AS name FROM contacts WHERE photo IS NOT NULL
+    UNION ALL SELECT value FROM places, json_each(photos)`);
+  return rows.map(({ name }) => name);
+};
+
 /** The other tables follow by their foreign keys. */
 export const removeEverything = (db: Db): Promise<void> =>
   db.exec(`

@@ -21,7 +21,7 @@ export const migrate = async (
   const version = await count(db, sql`SELECT user_version AS count FROM pragma_user_version`);
   const tables = await count(db, sql`SELECT count(*) AS count FROM sqlite_schema`);
   if (version > migrations.length) throw new UserError(t('errors.newerDatabase'));
-  if ((version === 0) !== (tables === 0)) throw new UserError(t('errors.damagedDatabase'));
+  if (tables ? version < 1 : version !== 0) throw new UserError(t('errors.damagedDatabase'));
 
   await db.exec(SESSION_SETTINGS);
   if (version === migrations.length) return;

@@ -20,13 +20,15 @@ export const photoFiles: PhotoFiles = {
   },
   uriOf: async (name) => fileOf(name).uri,
   readDataUri: async (name) => `data:image/jpeg;base64,${await fileOf(name).base64()}`,
+  // `list` would make a native object for each file.
+  list: async () => (folder().exists ? (folder().info().files ?? []) : []),
   remove: async (name) => deleteIfPresent(fileOf(name)),
   discard(uri) {
     // Only the app's own copy is ever deleted, never an original in the user's library.
     if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
   },
-  async clear() {
-    deleteIfPresent(folder());
+  discardAll() {
     for (const name of TEMPORARY_FOLDERS) deleteIfPresent(new Directory(Paths.cache, name));
   },
+  clear: async () => deleteIfPresent(folder()),
 };

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 import { LIBRARY } from '@/config/library';
 import type { PhotoFiles } from '@/interfaces/deviceInterfaces';
@@ -24,7 +24,10 @@ export const photoFiles: PhotoFiles = {
   // Unlike an object URL, a data URI is freed with the image that shows it.
   uriOf: readDataUri,
   readDataUri,
+  list: () => keys<string>(store),
   remove: (name) => del(name, store),
   discard: (uri) => URL.revokeObjectURL(uri),
+  // Object URLs end with their page.
+  discardAll: () => undefined,
   clear: () => clear(store),
 };

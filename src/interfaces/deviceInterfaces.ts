@@ -26,9 +26,12 @@ export interface PhotoFiles {
   keep(name: string, uri: string): Promise<void>;
   uriOf(name: string): Promise<string>;
   readDataUri(name: string): Promise<string>;
+  list(): Promise<string[]>;
   remove(name: string): Promise<void>;
-  /** Frees a temporary file from the picker. */
+  /** Frees a temporary file from the picker or the manipulator. */
   discard(uri: string): void;
+  /** Frees the temporary files that outlast the app. */
+  discardAll(): void;
   clear(): Promise<void>;
 }
 

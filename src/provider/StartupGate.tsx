@@ -7,10 +7,9 @@ import Failure from '@/components/feedback/Failure';
 import { useLatest } from '@/hooks/useLatest';
 import { track } from '@/services/analyticsService';
 import { resumePendingCall, startCallFlow } from '@/services/dialService';
-import { openLibrary } from '@/services/libraryService';
 import { startPosition } from '@/services/positionService';
 import { startReminders } from '@/services/reminderService';
-import { loadSettings } from '@/services/settingsService';
+import { openStorage } from '@/services/storageService';
 import { startClock } from '@/stores/clockStore';
 import { startSession } from '@/stores/sessionStore';
 import { useTheme } from '@/theme/useTheme';
@@ -19,8 +18,7 @@ import { t } from '@/translations/i18n';
 void SplashScreen.preventAutoHideAsync();
 
 const load = async (): Promise<true> => {
-  await loadSettings();
-  await openLibrary();
+  await openStorage();
   await resumePendingCall();
   await startSession();
   track('app_opened');

@@ -2,6 +2,8 @@ import { withDatabase } from '@/database/connection';
 import { compact, removeEverything } from '@/database/libraryQueries';
 import { exportFiles } from '@/device/exportFiles';
 import { photoFiles } from '@/device/photoFiles';
+import { t } from '@/translations/i18n';
+import { storageError, UserError } from '@/utils/errors';
 
 import { forgetCamera } from './cameraService';
 import { resumePendingCall } from './dialService';
@@ -15,15 +17,20 @@ export const deleteAllData = async (): Promise<void> => {
     await removeEverything(db);
     await seedCategories(db);
   });
+  const steps = [
+    photoFiles.clear,
+    photoFiles.discardAll,
+    exportFiles.clear,
+    () => withDatabase(compact),
+    resumePendingCall,
+    syncReminders,
+    forgetCamera,
+    resetSettings,
+  ];
   // One step's failure must not leave the other steps' data behind.
-  const results = await Promise.allSettled([
-    photoFiles.clear(),
-    (async () => exportFiles.clear())(),
-    withDatabase(compact),
-    resumePendingCall(),
-    syncReminders(),
-    forgetCamera(),
-    resetSettings(),
-  ]);
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  const results = await Promise.allSettled(steps.map(async (step) => step()));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) {
+    throw new UserError(t('errors.partlyErased', { reason: storageError(failure.reason).message }));
+  }
 };

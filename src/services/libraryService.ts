@@ -34,12 +34,15 @@ export const seedCategories = (db: Db): Promise<void> =>
     })),
   );
 
-export const openLibrary = async (): Promise<void> => {
+export const openLibrary = async (): Promise<{ isNew: boolean }> => {
+  let isNew = false;
   await appHost.claimStorage();
   await openDatabase(`${LIBRARY.name}.db`, (db) => {
+    isNew = true;
     const records = LIBRARY.createRecords?.();
     return records ? storeRecords(db, records, deviceRegion()) : seedCategories(db);
   });
+  return { isNew };
 };
 
 /** Runs work in one transaction, then has the screens ask again. */

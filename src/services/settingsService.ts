@@ -27,18 +27,20 @@ const store = async (settings: Settings): Promise<void> => {
   await AsyncStorage.setItem(KEY, JSON.stringify(settings));
 };
 
-/** Never rejects: the app runs on defaults when the settings cannot be read. */
-export const loadSettings = async (): Promise<void> => {
-  let settings: Settings;
+/** Never rejects: the app runs on defaults when the settings are missing or cannot be read. */
+export const loadSettings = async (): Promise<{ areMissing: boolean }> => {
+  let json: string | null | undefined;
+  let settings = storedSettings.parse({});
   try {
-    const json = await AsyncStorage.getItem(KEY);
-    settings = storedSettings.parse(json === null ? { analyticsEnabled: true } : JSON.parse(json));
+    json = await AsyncStorage.getItem(KEY);
+    settings = storedSettings.parse(JSON.parse(json ?? '{}'));
     // Keeps a new installId. If this fails, the next launch makes another.
-    if (json !== JSON.stringify(settings)) await store(settings).catch(() => undefined);
+    if (json && json !== JSON.stringify(settings)) await store(settings);
   } catch {
-    settings = storedSettings.parse({});
+    // What was read so far stands, or else the defaults.
   }
   currentSettings.setState(settings);
+  return { areMissing: json === null };
 };
 
 /** Takes effect at once, and rejects if the change could not be kept for the next launch. */

@@ -6,13 +6,25 @@ export class UserError extends Error {}
 /** A refused permission, which only the system's settings can grant again. */
 export class PermissionError extends UserError {}
 
-const STORAGE_FULL = /disk is full|quota|no space|enough space|ENOSPC/i;
-const DAMAGED = /disk image is malformed|not a database|malformed database schema/i;
+/** How SQLite, iOS, Android and browsers word each cause. */
+const CAUSES = [
+  [/disk is full|quota|(?:no|enough|out of) space|ENOSPC/i, 'errors.storageFull'],
+  [
+    /image is malformed|malformed database|not a database|unsupported file format/i,
+    'errors.damagedDatabase',
+  ],
+  [/I\/O error|unable to open database|readonly database|is locked/i, 'errors.storageFailed'],
+] as const;
 
-/** Why something failed, in words for the user. */
-export const describeError = (error: unknown): string => {
+/** Why something failed, in words for the user. `otherwise` stands for a cause that is not known. */
+export const describeError = (error: unknown, otherwise?: string): string => {
   if (error instanceof UserError) return error.message;
-  if (STORAGE_FULL.test(String(error))) return t('errors.storageFull');
-  if (DAMAGED.test(String(error))) return t('errors.damagedDatabase');
-  return t('errors.unexpected', { cause: error instanceof Error ? error.message : String(error) });
+  const [, key] = CAUSES.find(([wording]) => wording.test(String(error))) ?? [];
+  if (key) return t(key);
+  const cause = error instanceof Error ? error.message : String(error);
+  return otherwise ?? t('errors.unexpected', { cause });
 };
+
+/** A failure to write or remove a file. Systems word these for programmers, and with paths. */
+export const storageError = (cause: unknown): UserError =>
+  new UserError(describeError(cause, t('errors.storageFailed')), { cause });

@@ -5,10 +5,16 @@ export const DISK_FULL = new Error('write failed: ENOSPC (No space left on devic
 export const disk = {
   /** Hears `('write' | 'sync' | 'move' | 'delete', path)` first, and throws to refuse it. */
   beforeChange: () => {},
-  /** Refuses all that takes space. */
-  fill() {
+  /** Refuses all that takes space, after `steps` more changes. */
+  fill(steps = 0) {
     disk.beforeChange = (kind) => {
-      if (kind === 'write') throw DISK_FULL;
+      if (steps-- <= 0 && kind === 'write') throw DISK_FULL;
+    };
+  },
+  /** Refuses one change, after `steps` others. */
+  failOnce(steps = 0) {
+    disk.beforeChange = () => {
+      if (steps-- === 0) throw new Error('EACCES (Permission denied)');
     };
   },
   mend() {

@@ -32,7 +32,7 @@ export const appFiles = {
   /** Returns the new file's URI. */
   add(path, content) {
     const file = new File(ROOT, path);
-    file.create({ intermediates: true });
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
     file.write(content);
     return file.uri;
   },

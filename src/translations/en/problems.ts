@@ -10,6 +10,8 @@ export default {
     readFailed: 'This could not be read',
     recordGone: 'This has been deleted',
     storageFull: 'Storage is full. Free some space and try again.',
+    storageFailed: 'This device’s storage did not respond. Try again.',
+    partlyErased: 'Your records are deleted, but some files may remain. {{reason}}',
     unexpected: 'Something went wrong: {{cause}}',
     unreadablePhoto: 'A photo could not be read. Remove it, or choose a JPEG or PNG.',
     noFix: 'Your position could not be found. Check that location is switched on.',
