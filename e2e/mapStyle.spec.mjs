@@ -16,7 +16,7 @@ test('check 10: the style changes the pixels, and outlasts a restart', async ({ 
     );
   };
   await page.goto('/');
-  await expect(page.locator('[data-testid=atlas][data-idle]')).toBeVisible();
+  await app.mapIsDrawn();
   const standard = await brightness();
   for (const style of ['Satellite', 'Hybrid']) {
     await app.press('Map style');
@@ -25,7 +25,7 @@ test('check 10: the style changes the pixels, and outlasts a restart', async ({ 
     await expect.poll(brightness).toBeLessThan(standard - 40);
   }
   await page.reload();
-  await expect(page.locator('[data-testid=atlas][data-idle]')).toBeVisible();
+  await app.mapIsDrawn();
   await expect.poll(brightness).toBeLessThan(standard - 40);
   await app.tab('Settings');
   await expect(app.button('Hybrid')).toHaveAttribute('aria-pressed', 'true');
