@@ -28,7 +28,7 @@ const SearchResults = ({ text, onDone }: { text: string; onDone(): void }) => {
   const openRecord = useOpenRecord();
   const [expanded, setExpanded] = useState({ text: '', limit: 0 });
   const limit = expanded.text === text ? expanded.limit : FIRST_RESULTS;
-  const { data: found, error } = useQuery(searchLibrary, text, limit + 1);
+  const { data: found, error, isCurrent } = useQuery(searchLibrary, text, limit + 1);
   const matches = useLocationMatches(text);
   const isLocation = matches.point !== null || matches.problem !== null;
 
@@ -49,7 +49,7 @@ const SearchResults = ({ text, onDone }: { text: string; onDone(): void }) => {
   };
 
   return (
-    <View className="w-full max-w-2xl flex-1">
+    <View className="w-full max-w-2xl flex-1" testID="results" aria-busy={!isCurrent}>
       <FlashList
         data={found?.slice(0, limit)}
         keyExtractor={({ id }) => id}
