@@ -1,13 +1,7 @@
 import sql from 'sql-template-tag';
 
 import type { Viewport } from '@/interfaces/geoInterfaces';
-import type {
-  Marker,
-  PinBounds,
-  PinFilter,
-  WorldBox,
-  WorldPoint,
-} from '@/interfaces/queryInterfaces';
+import type { Marker, PinFilter, WorldBox } from '@/interfaces/queryInterfaces';
 import { cellBitsFor, mergeCells, type Cell } from '@/utils/clusters';
 import { fromWorld, WORLD_BITS, WORLD_SIZE } from '@/utils/mercator';
 
@@ -65,24 +59,20 @@ export const queryMarkers = async (
 };
 
 /** The box around every pin, across 180° where that is narrower. Null with no pins. */
-export const queryPinBounds = async (db: Db, filter: PinFilter): Promise<PinBounds | null> => {
+export const queryPinBounds = async (db: Db, filter: PinFilter): Promise<WorldBox | null> => {
   const { contacts, places } = pinConditions(filter);
   const half = WORLD_SIZE / 2;
-  const row = await first<
-    WorldBox & { lastWestern: number | null; firstEastern: number | null } & WorldPoint
-  >(
+  const row = await first<WorldBox & { lastWestern: number | null; firstEastern: number | null }>(
     db,
     sql`
       SELECT min(x) AS minX, min(y) AS minY, max(x) AS maxX, max(y) AS maxY,
-        avg(x) AS x, avg(y) AS y,
         max(x) FILTER (WHERE x < ${half}) AS lastWestern,
         min(x) FILTER (WHERE x >= ${half}) AS firstEastern
       FROM (SELECT x, y FROM contacts WHERE ${contacts} UNION ALL SELECT x, y FROM places WHERE ${places})
       HAVING count(x) > 0`,
   );
   if (!row) return null;
-  const { lastWestern, firstEastern, x, y, ...edges } = row;
-  const box = { ...edges, mean: { x, y } };
+  const { lastWestern, firstEastern, ...box } = row;
   if (lastWestern === null || firstEastern === null) return box;
   const across = { ...box, minX: firstEastern, maxX: lastWestern + WORLD_SIZE };
   return across.maxX - across.minX < box.maxX - box.minX ? across : box;

@@ -14,11 +14,6 @@ export interface WorldBox {
   maxY: number;
 }
 
-/** The box around some pins, and their mean position. */
-export interface PinBounds extends WorldBox {
-  mean: WorldPoint;
-}
-
 export type Area =
   | { kind: 'view'; viewport: Viewport }
   | { kind: 'radius'; center: Point; km: number }

@@ -4,14 +4,14 @@ import { z } from 'zod';
 import { LIBRARY } from '@/config/library';
 import type { Camera } from '@/interfaces/geoInterfaces';
 import { clamp } from '@/utils/mercator';
-import { MAX_TILT, MAX_ZOOM } from '@/utils/mapLimits';
+import { MAX_TILT, MAX_ZOOM, MIN_ZOOM } from '@/utils/mapLimits';
 
 const KEY = `${LIBRARY.name}.camera`;
 
 const storedCamera = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  zoom: z.number().transform((zoom) => clamp(zoom, 0, MAX_ZOOM)),
+  zoom: z.number().transform((zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM)),
   tilt: z.number().transform((tilt) => clamp(tilt, 0, MAX_TILT)),
   bearing: z.number(),
 });

@@ -1,5 +1,5 @@
 import type { Camera, Point, Viewport } from '@/interfaces/geoInterfaces';
-import type { PinBounds, WorldBox, WorldPoint } from '@/interfaces/queryInterfaces';
+import type { WorldBox, WorldPoint } from '@/interfaces/queryInterfaces';
 
 import { MAX_ZOOM, MIN_ZOOM, PIN_SIZE } from './mapLimits';
 import { boxAround, cornersOf, fromWorld, toWorld, WORLD_SIZE } from './mercator';
@@ -16,12 +16,32 @@ export interface Frame extends Viewport {
   cover: Cover;
 }
 
+// The map's buttons stand along its right edge, and its legend on top of the sheet.
+const BUTTONS_WIDTH = 60;
+const LEGEND_HEIGHT = 44;
+// From a marker's centre to the nearest thing that could cover it.
+const CLEARANCE = PIN_SIZE / 2 + 6;
+
 const ZOOM_STEP = 0.125;
 const EQUATOR_KM = 40_030;
 
-const centeredOn = ({ camera, size, cover }: Frame, target: WorldPoint, zoom: number): Camera => {
+/** Where on the screen a marker's centre may lie for all of it to show. */
+const clearPart = ({ size, cover }: Frame) => {
+  const top = cover.top + CLEARANCE - size.height / 2;
+  return {
+    left: CLEARANCE - size.width / 2,
+    right: size.width / 2 - BUTTONS_WIDTH - CLEARANCE,
+    top,
+    // A small screen under a tall sheet still has a strip to aim at.
+    bottom: Math.max(size.height / 2 - cover.bottom - LEGEND_HEIGHT - CLEARANCE, top + CLEARANCE),
+  };
+};
+
+const centeredOn = (frame: Frame, target: WorldPoint, zoom: number): Camera => {
+  const { camera, size } = frame;
+  const { left, right, top, bottom } = clearPart(frame);
   const view = viewOf({ camera: { ...camera, zoom }, size });
-  const middle = view.toGround({ right: 0, down: (cover.top - cover.bottom) / 2 });
+  const middle = view.toGround({ right: (left + right) / 2, down: (top + bottom) / 2 });
   const center = fromWorld({
     x: target.x - (middle.x - view.center.x),
     y: target.y - (middle.y - view.center.y),
@@ -31,14 +51,12 @@ const centeredOn = ({ camera, size, cover }: Frame, target: WorldPoint, zoom: nu
 
 /** Whether the points' markers all lie whole in the uncovered part of the map. */
 export const showsClearly = (frame: Frame, points: WorldPoint[]): boolean => {
-  const { size, cover } = frame;
+  const clear = clearPart(frame);
   return points
     .map(viewOf(frame).toScreen)
     .every(
       ({ right, down }) =>
-        Math.abs(right) <= size.width / 2 - PIN_SIZE &&
-        down >= cover.top + PIN_SIZE / 2 - size.height / 2 &&
-        down <= size.height / 2 - cover.bottom - PIN_SIZE / 2,
+        right >= clear.left && right <= clear.right && down >= clear.top && down <= clear.bottom,
     );
 };
 
@@ -47,14 +65,14 @@ export const framePoint = (frame: Frame, point: Point, zoom: number): Camera =>
   centeredOn(frame, toWorld(point), zoom);
 
 /** The closest camera, at the same tilt and bearing, that shows the whole box uncovered. */
-export const frameBox = (frame: Frame, box: WorldBox | PinBounds, maxZoom = MAX_ZOOM): Camera => {
+export const frameBox = (frame: Frame, box: WorldBox, maxZoom = MAX_ZOOM): Camera => {
   const middle = { x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 };
   for (let zoom = maxZoom; zoom > MIN_ZOOM; zoom -= ZOOM_STEP) {
     const camera = centeredOn(frame, middle, zoom);
     if (showsClearly({ ...frame, camera }, cornersOf(box))) return camera;
   }
-  // No zoom fits the whole world on a phone, so look to where most of the pins are.
-  return { ...frame.camera, ...fromWorld('mean' in box ? box.mean : middle), zoom: MIN_ZOOM };
+  // The whole world is in view from here, wherever the box lies.
+  return { ...frame.camera, ...fromWorld(middle), zoom: MIN_ZOOM };
 };
 
 export const boxOfPoints = (points: Point[]): WorldBox => boxAround(points.map(toWorld));

@@ -1,4 +1,5 @@
-export const MIN_ZOOM = 0;
+/** The world is 256 points wide here, so it fits on any phone. */
+export const MIN_ZOOM = -1;
 export const MAX_ZOOM = 18;
 export const MAX_TILT = 50;
 export const DEFAULT_TILT = 45;

@@ -73,10 +73,10 @@ const PinArt = ({ look: { face, hasFollowUp, isSelected, scheme }, onPhotoSettle
         return disc(SWATCHES.slate, caption(formatPinCount(face.count)));
       case 'target':
         return (
-          <View style={[styles.disc, styles.target, { borderColor: accent }]}>{dot(accent)}</View>
+          <View style={[styles.canvas, styles.target, { borderColor: accent }]}>{dot(accent)}</View>
         );
       case 'position':
-        return <View style={[styles.disc, styles.halo]}>{dot(SWATCHES.blue)}</View>;
+        return <View style={[styles.canvas, styles.halo]}>{dot(SWATCHES.blue)}</View>;
     }
   };
 

@@ -11,9 +11,9 @@ const CENTRE = { x: 0.5, y: 0.5 };
 const NEAR_ZERO = 1e-9;
 
 // The route lies at 1.
-const zIndexOf = ({ face, isSelected }: MapPin): number => {
-  if (face.kind === 'position') return 2;
-  return isSelected || face.kind === 'target' ? 4 : 3;
+const zIndexOf = (pin: MapPin): number => {
+  if (!takesPresses(pin)) return 2;
+  return pin.isSelected ? 4 : 3;
 };
 
 interface Props {

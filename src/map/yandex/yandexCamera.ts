@@ -2,6 +2,9 @@ import type { InitialRegion } from 'react-native-yamap-plus';
 
 import type { Camera, Point } from '@/interfaces/geoInterfaces';
 import { MAX_TILT, MAX_ZOOM, MIN_ZOOM } from '@/utils/mapLimits';
+import { clamp } from '@/utils/mercator';
+
+import { wrapDegrees } from '../longitude';
 
 // MapKit's world is 256 points wide at zoom 0, half of ours.
 const ZOOM_OFFSET = 1;
@@ -12,11 +15,6 @@ interface Position {
   azimuth: number;
   tilt: number;
 }
-
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
-
-const wrapDegrees = (degrees: number) =>
-  Math.abs(degrees) <= 180 ? degrees : degrees - 360 * Math.round(degrees / 360);
 
 /** MapKit's longitudes pass ±180 when the user pans across the date line. */
 export const fromYandexPoint = ({ lat, lon }: Point): Point => ({ lat, lon: wrapDegrees(lon) });

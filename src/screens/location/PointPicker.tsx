@@ -41,7 +41,7 @@ const PointPicker = ({ start, onPick, onClose }: Props) => {
   const nearTown = useNearTown(point);
 
   const moveTo = (tapped: Point): void => {
-    // A map that shows the whole world cannot centre on every point.
+    // From further off, a finger covers a whole country.
     const next = { ...camera, ...tapped, zoom: Math.max(camera.zoom, ZOOMS.region) };
     setCamera(next);
     map.current?.setCamera(next);

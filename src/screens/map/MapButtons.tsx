@@ -28,7 +28,15 @@ const fitAll = async (): Promise<void> => {
 const centerOnMe = async (): Promise<void> =>
   bringIntoSight(await locateMe(), Math.max(useMapStore.getState().camera.zoom, ZOOMS.town + 1));
 
-const MapButtons = ({ top }: { top: number }) => {
+const COLUMN_HEIGHT = 208;
+
+const MapButtons = () => {
+  const top = useMapStore(({ cover }) => cover.top);
+  // On a small screen, an open sheet leaves them no room.
+  const isCrowded = useMapStore(
+    ({ size, cover, panel }) =>
+      panel.kind !== 'summary' && size.height - cover.top - cover.bottom < COLUMN_HEIGHT,
+  );
   const mapStyle = useSetting('mapStyle');
   const locate = useAction(centerOnMe);
   const fit = useAction(fitAll);
@@ -45,6 +53,7 @@ const MapButtons = ({ top }: { top: number }) => {
     if (chosen) changeSettings({ mapStyle: chosen });
   };
 
+  if (isCrowded) return null;
   return (
     <View className="absolute right-4 z-10 gap-2" style={{ top: top + 4 }}>
       <IconButton

@@ -21,7 +21,6 @@ const MapScreen = () => {
   const [search, setSearch] = useState('');
   const isSearching = search.trim() !== '';
   const isSheetClosed = useMapStore(({ panel }) => panel.kind === 'summary');
-  const coverTop = useMapStore(({ cover }) => cover.top);
   const isFirstRun = useQuery(hasRecords).data === false && isSheetClosed;
   const endSearch = (): void => setSearch('');
   useBackToClose(isSearching ? endSearch : null);
@@ -46,7 +45,7 @@ const MapScreen = () => {
         {isSearching ? <SearchResults text={search} onDone={endSearch} /> : <PinFilterChips />}
       </View>
       <View className="flex-1" aria-hidden={isSearching} {...{ inert: isSearching }}>
-        <MapButtons top={coverTop} />
+        <MapButtons />
         {isFirstRun ? <FirstRunHint /> : <MapSheet />}
         <MainMap hasSheet={!isFirstRun} />
       </View>

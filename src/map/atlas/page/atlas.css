@@ -122,9 +122,11 @@ div.atlas-pin,
   font-size: 13px;
 }
 
+/* These two lie under the records' pins, and are wider, so that they show around one. */
 .atlas-position {
   z-index: 1;
   background: rgb(29 95 191 / 22%);
+  box-shadow: 0 0 0 7px rgb(29 95 191 / 22%);
 }
 
 .atlas-position .atlas-face {
@@ -132,14 +134,14 @@ div.atlas-pin,
 }
 
 .atlas-target {
-  z-index: 4;
-  box-sizing: border-box;
-  border: 3px solid var(--pin-accent);
+  z-index: 1;
   background: rgb(255 255 255 / 30%);
-  box-shadow: 0 0 0 2px var(--pin-ink);
+  box-shadow:
+    0 0 0 3px var(--pin-accent),
+    0 0 0 5px var(--pin-ink);
 }
 
 .atlas-target .atlas-face {
-  inset: 11px;
+  inset: 12px;
   background: var(--pin-accent) padding-box;
 }

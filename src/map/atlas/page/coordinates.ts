@@ -1,20 +1,19 @@
 import type { CameraOptions, LngLat, Map as MapLibre } from 'maplibre-gl';
 
 import type { Camera, Point } from '@/interfaces/geoInterfaces';
+import { clamp } from '@/utils/mercator';
 
-import { longitudeNear } from '../longitude';
+import { longitudeNear, wrapDegrees } from '../../longitude';
 
 const MERCATOR_EDGE = 85.0511;
-
-const wrap = (lon: number): number => (Math.abs(lon) <= 180 ? lon : longitudeNear(lon, 0));
 
 /** Points nearer to a pole than Mercator reaches go to its edge. */
 export const toPosition = ({ lat, lon }: Point): [lon: number, lat: number] => [
   lon,
-  Math.max(-MERCATOR_EDGE, Math.min(MERCATOR_EDGE, lat)),
+  clamp(lat, -MERCATOR_EDGE, MERCATOR_EDGE),
 ];
 
-export const toPoint = ({ lat, lng }: LngLat): Point => ({ lat, lon: wrap(lng) });
+export const toPoint = ({ lat, lng }: LngLat): Point => ({ lat, lon: wrapDegrees(lng) });
 
 /** Positions for a line that takes the short way over 180°. */
 export const toLine = (points: Point[]): number[][] => {

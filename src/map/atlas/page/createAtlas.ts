@@ -1,7 +1,6 @@
 import type { MapCommands } from '@/interfaces/mapInterfaces';
 import { PALETTES } from '@/theme/palette';
 
-import { isSameCamera } from '../../sameCamera';
 import type { AtlasHost, AtlasLook, AtlasSetup } from '../atlasInterfaces';
 import { readCamera, toCameraOptions } from './coordinates';
 import { createMap } from './createMap';
@@ -51,10 +50,6 @@ export const createAtlas = (
 
   map.on('moveend', (event) => {
     if (!('isOrbit' in event)) reportCamera();
-  });
-  // The world must fill the map's height, so the first camera may not be the one asked for.
-  map.once('style.load', () => {
-    if (!isSameCamera(readCamera(map), setup.initialCamera) && !map.isMoving()) reportCamera();
   });
   if (isInteractive) watchPresses(map, getHost);
   if (setup.mode === 'orbit') startOrbit(map);

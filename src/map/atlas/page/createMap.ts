@@ -1,16 +1,23 @@
 // The default build inlines its worker, which Babel breaks in the phone export.
-import { Map as MapLibre, setWorkerUrl } from 'maplibre-gl/dist/maplibre-gl-csp';
+import { LngLat, Map as MapLibre, setWorkerUrl } from 'maplibre-gl/dist/maplibre-gl-csp';
 
 import { MAX_TILT, MAX_ZOOM, MIN_ZOOM } from '@/utils/mapLimits';
+import { clamp } from '@/utils/mercator';
 
 import type { AtlasSetup } from '../atlasInterfaces';
-import { toCameraOptions } from './coordinates';
+import { toCameraOptions, toPosition } from './coordinates';
 import { drawPastFailedTiles } from './failedTiles';
 import worker from './worker.generated.json';
 
 const MAX_PIXEL_RATIO = 2;
 
 setWorkerUrl(URL.createObjectURL(new Blob([worker.source], { type: 'text/javascript' })));
+
+// MapLibre's own rule has the world fill the map's height, so a phone could never show all of it.
+const keepOverWorld = ({ lat, lng }: LngLat, zoom: number) => ({
+  center: new LngLat(...toPosition({ lat, lon: lng })),
+  zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+});
 
 /** An empty map that follows its container's size. Throws without WebGL. */
 export const createMap = (container: HTMLElement, setup: AtlasSetup): MapLibre => {
@@ -21,6 +28,7 @@ export const createMap = (container: HTMLElement, setup: AtlasSetup): MapLibre =
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: MAX_TILT,
+    transformConstrain: keepOverWorld,
     interactive: setup.mode === 'interactive',
     boxZoom: false,
     attributionControl: false,

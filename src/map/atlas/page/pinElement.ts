@@ -4,6 +4,7 @@ import { PIN_SIZE } from '@/utils/mapLimits';
 import { formatPinCount } from '@/utils/pinCount';
 
 import icons from '../../../../assets/atlas/icons.json';
+import { takesPresses } from '../../pinKinds';
 import type { AtlasHost } from '../atlasInterfaces';
 
 const SVG = 'http://www.w3.org/2000/svg';
@@ -45,11 +46,8 @@ const colorOf = (face: PinFace): string => {
   return face.kind === 'position' ? SWATCHES.blue : SWATCHES.slate;
 };
 
-export const isPressable = ({ face }: MapPin): boolean =>
-  face.kind !== 'position' && face.kind !== 'target';
-
 export const createPinElement = (pin: MapPin, actions: PinActions): HTMLElement => {
-  const onPress = isPressable(pin) ? actions.onPress : undefined;
+  const onPress = takesPresses(pin) ? actions.onPress : undefined;
   const element = document.createElement(onPress ? 'button' : 'div');
   element.className = `atlas-pin atlas-${pin.face.kind}`;
   element.setAttribute('aria-label', pin.label);

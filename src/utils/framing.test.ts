@@ -1,0 +1,43 @@
+import * as fc from 'fast-check';
+
+import { boxOfRadius, frameBox, framePoint, showsClearly } from './framing';
+import { cornersOf, toWorld } from './mercator';
+import { isInView } from './view';
+
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const points = fc.record({ lat: between(-80, 80), lon: between(-180, 180) });
+const frames = fc.record({
+  camera: fc.record({
+    lat: fc.constant(0),
+    lon: fc.constant(0),
+    zoom: fc.constant(3),
+    tilt: fc.integer({ min: 0, max: 50 }),
+    bearing: fc.integer({ min: 0, max: 359 }),
+  }),
+  size: fc.constantFrom({ width: 320, height: 512 }, { width: 1280, height: 744 }),
+  cover: fc.record({ top: fc.constant(112), bottom: fc.constantFrom(70, 297) }),
+});
+const holds = (...property) => fc.assert(fc.property(...property), { seed: 1 });
+
+test('a framed point is clear of the controls and the sheet', () =>
+  holds(frames, points, fc.integer({ min: 4, max: 18 }), (frame, point, zoom) =>
+    showsClearly({ ...frame, camera: framePoint(frame, point, zoom) }, [toWorld(point)]),
+  ));
+
+test('a framed radius shows whole, at the same tilt and bearing', () =>
+  holds(frames, points, fc.constantFrom(1, 5, 25, 100), (frame, center, km) => {
+    const box = boxOfRadius(center, km);
+    const camera = frameBox(frame, box);
+    expect(camera).toMatchObject({ tilt: frame.camera.tilt, bearing: frame.camera.bearing });
+    expect(showsClearly({ ...frame, camera }, cornersOf(box))).toBe(true);
+  }));
+
+test('pins all over the world fit on a small phone', () =>
+  holds(frames, fc.array(points, { minLength: 2 }), (frame, pins) => {
+    const [xs, ys] = ['x', 'y'].map((axis) => pins.map((pin) => toWorld(pin)[axis]));
+    const [minX, minY] = [xs, ys].map((values) => Math.min(...values));
+    const [maxX, maxY] = [xs, ys].map((values) => Math.max(...values));
+    const northUp = { ...frame, camera: { ...frame.camera, bearing: 0 } };
+    const camera = frameBox(northUp, { minX, minY, maxX, maxY });
+    return pins.every((pin) => isInView({ ...frame, camera }, pin));
+  }));
