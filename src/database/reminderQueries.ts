@@ -2,11 +2,16 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { Instant, Reminder } from '@/interfaces/recordInterfaces';
 
-import { count, listOf, type Db } from './db';
+import { listOf, type Db } from './db';
 
 export interface OpenReminder extends Pick<Reminder, 'id' | 'callEntryId' | 'dueAt'> {
   /** The contact's name, or else the number. */
   caller: string;
+}
+
+interface ReminderCounts {
+  due: number;
+  upcoming: number;
 }
 
 const selectOpen = (db: Db, rest: Sql): Promise<OpenReminder[]> =>
@@ -22,15 +27,12 @@ export const upcomingReminders = (db: Db, now: Instant, limit: number): Promise<
 export const overdueAmong = (db: Db, ids: string[], now: Instant): Promise<OpenReminder[]> =>
   selectOpen(db, sql`reminders.id IN ${listOf(ids)} AND +due_at <= ${now}`);
 
-export const countReminders = async (
-  db: Db,
-  now: Instant,
-): Promise<{ due: number; upcoming: number }> => {
-  const open = sql`SELECT count(*) AS count FROM reminders WHERE state = 'scheduled'`;
-  return {
-    due: await count(db, sql`${open} AND due_at <= ${now}`),
-    upcoming: await count(db, sql`${open} AND due_at > ${now}`),
-  };
+export const countReminders = async (db: Db, now: Instant): Promise<ReminderCounts> => {
+  const [counts] = await db.all<ReminderCounts>(sql`
+    SELECT count(*) FILTER (WHERE due_at <= ${now}) AS due,
+      count(*) FILTER (WHERE due_at > ${now}) AS upcoming
+    FROM reminders WHERE state = 'scheduled'`);
+  return counts!;
 };
 
 export const closeReminder = (db: Db, id: string, state: 'done' | 'cancelled'): Promise<void> =>
