@@ -27,8 +27,9 @@ export const removeCall = (db: Db, id: string): Promise<void> =>
   db.run(sql`DELETE FROM calls WHERE id = ${id}`);
 
 export const queryCalls = (db: Db, query: CallQuery, page: Page): Promise<CallSummary[]> =>
-  selectSummaries<'call'>(
+  selectSummaries(
     db,
+    ['call'],
     query.followUpsOnly
       ? sql`${refsOf('call')} FROM reminders CROSS JOIN calls ON calls.id = call_id
           WHERE reminders.state = 'scheduled' AND ${callCondition(query)}
@@ -38,21 +39,22 @@ export const queryCalls = (db: Db, query: CallQuery, page: Page): Promise<CallSu
   );
 
 export const callsAfter = (db: Db, id: string, limit: number): Promise<CallSummary[]> =>
-  selectSummaries<'call'>(
+  selectSummaries(
     db,
+    ['call'],
     sql`${refsOf('call')} FROM calls WHERE id > ${id} ORDER BY id LIMIT ${limit}`,
   );
 
 /** Gives a stored contact the calls that have no contact and a number that only it has. */
 export const linkCallsTo = async (db: Db, contact: Contact, region: Region): Promise<void> => {
   for (const phone of contact.phones) {
-    if ((await contactsWithNumber(db, phone, region)).length > 1) continue;
     const candidates = await db.all<{ id: string; number: string }>(sql`
       SELECT id, number FROM calls INDEXED BY calls_unlinked
       WHERE contact_id IS NULL AND tail = ${phoneTail(phone)}`);
     const ids = candidates
       .filter(({ number }) => isSameNumber(number, phone, region))
       .map(({ id }) => id);
+    if (!ids.length || (await contactsWithNumber(db, phone, region)).length > 1) continue;
     await db.run(sql`UPDATE calls SET contact_id = ${contact.id} WHERE id IN ${listOf(ids)}`);
   }
 };

@@ -61,8 +61,9 @@ const orderOf = ({ nearestTo, text = '' }: ContactQuery): Sql => {
 };
 
 export const queryContacts = (db: Db, query: ContactQuery, page: Page): Promise<ContactSummary[]> =>
-  selectSummaries<'contact'>(
+  selectSummaries(
     db,
+    ['contact'],
     sql`${refsOf('contact')} FROM contacts WHERE ${contactCondition(query)}
       ORDER BY ${orderOf(query)} ${pageOf(page)}`,
   );

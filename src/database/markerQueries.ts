@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
 
 import type { Viewport } from '@/interfaces/geoInterfaces';
-import type { Marker, PinFilter, WorldBox } from '@/interfaces/queryInterfaces';
+import type { Marker, PinFilter, PinSummary, WorldBox } from '@/interfaces/queryInterfaces';
 import { cellBitsFor, mergeCells, type Cell } from '@/utils/clusters';
 import { fromWorld, WORLD_BITS, WORLD_SIZE } from '@/utils/mercator';
 
 import { OPEN_FOLLOW_UPS, pinConditions } from './conditions';
-import { count, first, type Db } from './db';
-import { loadSummaries, type Ref } from './summaries';
+import { count, first, listOf, type Db } from './db';
+import { selectSummaries } from './summaries';
 
 /** `row` is the rowid of one of the cell's records: a contact's, or the negative of a place's. */
 type StoredCell = Cell & { row: number };
@@ -27,8 +27,12 @@ const queryCells = (db: Db, viewport: Viewport, filter: PinFilter): Promise<Stor
     GROUP BY (pins.x >> ${bits} << ${WORLD_BITS}) + (pins.y >> ${bits})`);
 };
 
-const refOf = ({ row }: StoredCell): Ref<'contact' | 'place'> =>
-  row > 0 ? { kind: 'contact', row } : { kind: 'place', row: -row };
+const loadRecords = async (db: Db, rows: number[]): Promise<PinSummary[]> => {
+  if (!rows.length) return [];
+  const refs = sql`SELECT iif(value > 0, 'contact', 'place') AS kind, abs(value) AS row
+    FROM ${listOf(rows)}`;
+  return selectSummaries(db, ['contact', 'place'], refs);
+};
 
 /** The markers of a view. None touches another, and their counts add up to the records in it. */
 export const queryMarkers = async (
@@ -38,9 +42,9 @@ export const queryMarkers = async (
 ): Promise<Marker[]> => {
   const clusters = mergeCells(await queryCells(db, viewport, filter), viewport);
   const singles = clusters.filter(({ anchor, cells }) => cells.length === 1 && anchor.count === 1);
-  const records = await loadSummaries(
+  const records = await loadRecords(
     db,
-    singles.map(({ anchor }) => refOf(anchor)),
+    singles.map(({ anchor }) => anchor.row),
   );
   const recordOf = new Map(singles.map((cluster, index) => [cluster, records[index]]));
 

@@ -11,17 +11,16 @@ import type {
 
 import { separationFrom } from './areaConditions';
 import { OPEN_FOLLOW_UPS, pinConditions } from './conditions';
-import { count, type Db } from './db';
+import type { Db } from './db';
 import { pageOf, refsOf, selectSummaries } from './summaries';
 
 export const countNearby = async (db: Db, filter: PinFilter, area: Area): Promise<NearbyCounts> => {
   const { contacts, places } = pinConditions(filter, area);
-  const total = sql`SELECT count(*) AS count FROM`;
-  return {
-    people: await count(db, sql`${total} contacts WHERE ${contacts}`),
-    places: await count(db, sql`${total} places WHERE ${places}`),
-    followUps: await count(db, sql`${total} ${OPEN_FOLLOW_UPS} WHERE ${contacts}`),
-  };
+  const [counts] = await db.all<NearbyCounts>(sql`SELECT
+    (SELECT count(*) FROM contacts WHERE ${contacts}) AS people,
+    (SELECT count(*) FROM places WHERE ${places}) AS places,
+    (SELECT count(*) FROM ${OPEN_FOLLOW_UPS} WHERE ${contacts}) AS followUps`);
+  return counts!;
 };
 
 /** The people and places of an area: those with a due follow-up, then the rest, nearest first. */
@@ -29,8 +28,9 @@ export const queryNearby = (db: Db, query: NearbyQuery, page: Page): Promise<Pin
   const { contacts, places } = pinConditions(query.filter, query.area);
   const separation = separationFrom(query.origin);
   const due = sql`SELECT contacts.rowid FROM ${OPEN_FOLLOW_UPS} WHERE due_at <= ${query.now}`;
-  return selectSummaries<'contact' | 'place'>(
+  return selectSummaries(
     db,
+    ['contact', 'place'],
     sql`
       ${refsOf('contact')}, rowid IN (${due}) AS isDue, ${separation} AS separation
       FROM contacts WHERE ${contacts}

@@ -42,8 +42,9 @@ const orderOf = ({ order = 'newest', text = '' }: PlaceQuery): Sql => {
 };
 
 export const queryPlaces = (db: Db, query: PlaceQuery, page: Page): Promise<PlaceSummary[]> =>
-  selectSummaries<'place'>(
+  selectSummaries(
     db,
+    ['place'],
     sql`${refsOf('place')} FROM places WHERE ${placeCondition(query)}
       ORDER BY ${orderOf(query)}, rowid DESC ${pageOf(page)}`,
   );

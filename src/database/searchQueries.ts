@@ -1,4 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import type { Summary } from '@/interfaces/queryInterfaces';
 import { fold } from '@/utils/fold';
@@ -11,7 +11,7 @@ import {
   placeCondition,
 } from './conditions';
 import type { Db } from './db';
-import { loadSummaries, refsOf, TABLES, type Ref } from './summaries';
+import { refsOf, selectSummaries, TABLES } from './summaries';
 
 const LAST_CHARACTER = '\u{10ffff}';
 
@@ -31,15 +31,15 @@ export const searchRecords = async (db: Db, text: string, limit: number): Promis
     ['call', callTextCondition(text)],
   ];
 
-  const refs: Ref[] = [];
-  for (const [kind, condition] of tiers) {
-    if (refs.length === limit) break;
-    refs.push(
-      ...(await db.all<Ref>(sql`
-        ${refsOf(kind)} FROM ${raw(TABLES[kind])} WHERE ${condition}
-        ORDER BY ${raw(kind === 'call' ? 'started_at DESC' : 'sort_key')}
-        LIMIT ${limit - refs.length}`)),
-    );
-  }
-  return loadSummaries(db, refs);
+  // SQLite reads the tiers in turn, and stops at the last hit that is asked for.
+  const refs = tiers.map(
+    ([kind, condition]) => sql`SELECT * FROM (
+      ${refsOf(kind)} FROM ${raw(TABLES[kind])} WHERE ${condition}
+      ORDER BY ${raw(kind === 'call' ? 'started_at DESC' : 'sort_key')} LIMIT ${limit})`,
+  );
+  return selectSummaries(
+    db,
+    ['contact', 'place', 'call'],
+    sql`${join(refs, ' UNION ALL ')} LIMIT ${limit}`,
+  );
 };

@@ -2,16 +2,10 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 
 import type { Page, Summary } from '@/interfaces/queryInterfaces';
 
-import { listOf, type Db } from './db';
+import type { Db } from './db';
 
 type Kind = Summary['kind'];
 type SummaryOf<K extends Kind> = Extract<Summary, { kind: K }>;
-
-/** Names a row within one read. Lists choose refs from an index, then load only those rows. */
-export interface Ref<K extends Kind = Kind> {
-  kind: K;
-  row: number;
-}
 
 export const pageOf = ({ limit, offset }: Page): Sql => sql`LIMIT ${limit} OFFSET ${offset}`;
 
@@ -57,33 +51,24 @@ const CALL = `json_object(
 export const TABLES = { contact: 'contacts', place: 'places', call: 'calls' } as const;
 const SHAPES: Record<Kind, string> = { contact: CONTACT, place: PLACE, call: CALL };
 
-/** The summaries of the refs, in their order. */
-export const loadSummaries = async <K extends Kind>(
-  db: Db,
-  refs: Ref<K>[],
-): Promise<SummaryOf<K>[]> => {
-  const summaries: SummaryOf<K>[] = [];
-  for (const kind of new Set(refs.map((ref) => ref.kind))) {
-    const rowids = refs.filter((ref) => ref.kind === kind).map((ref) => ref.row);
-    const rows = await db.all<{ row: number; json: string }>(sql`
-      SELECT rowid AS row, ${raw(SHAPES[kind])} AS json FROM ${raw(TABLES[kind])}
-      WHERE rowid IN ${listOf(rowids)}`);
-    const byRow = new Map(rows.map(({ row, json }) => [row, json]));
-    refs.forEach((ref, index) => {
-      const json = ref.kind === kind && byRow.get(ref.row);
-      if (json) summaries[index] = JSON.parse(json) as SummaryOf<K>;
-    });
-  }
-  return summaries;
-};
-
-/** The start of a query for refs. */
+/** The start of a query for refs. Lists choose refs from an index, then load only those rows. */
 export const refsOf = (kind: Kind): Sql =>
   raw(`SELECT '${kind}' AS kind, ${TABLES[kind]}.rowid AS row`);
 
-/** Runs a query for refs, and loads their summaries. */
-export const selectSummaries = async <K extends Kind>(db: Db, refs: Sql): Promise<SummaryOf<K>[]> =>
-  loadSummaries(db, await db.all<Ref<K>>(refs));
+/** The summaries of a query's refs, in its order. It is one statement, since each costs a trip. */
+export const selectSummaries = async <K extends Kind>(
+  db: Db,
+  kinds: K[],
+  refs: Sql,
+): Promise<SummaryOf<K>[]> => {
+  const shapes = kinds.map(
+    (kind) => `WHEN '${kind}' THEN (SELECT ${SHAPES[kind]} FROM ${TABLES[kind]} WHERE rowid = row)`,
+  );
+  const rows = await db.all<{ json: string }>(sql`
+    WITH refs AS MATERIALIZED (${refs})
+    SELECT CASE kind ${raw(shapes.join(' '))} END AS json FROM refs`);
+  return rows.map(({ json }) => JSON.parse(json) as SummaryOf<K>);
+};
 
 export const findSummary = async <K extends Kind>(
   db: Db,
@@ -91,5 +76,5 @@ export const findSummary = async <K extends Kind>(
   id: string,
 ): Promise<SummaryOf<K> | null> => {
   const refs = sql`${refsOf(kind)} FROM ${raw(TABLES[kind])} WHERE id = ${id}`;
-  return (await selectSummaries<K>(db, refs))[0] ?? null;
+  return (await selectSummaries(db, [kind], refs))[0] ?? null;
 };
