@@ -5,7 +5,6 @@ import Icon, { type IconName } from '@/components/base/Icon';
 import { useQuery } from '@/hooks/useQuery';
 import type { TabParams } from '@/interfaces/routeInterfaces';
 import CallsScreen from '@/screens/calls/CallsScreen';
-import PendingCallHost from '@/screens/calls/PendingCallHost';
 import ContactsScreen from '@/screens/contacts/ContactsScreen';
 import MapScreen from '@/screens/map/MapScreen';
 import PlacesScreen from '@/screens/places/PlacesScreen';
@@ -38,34 +37,31 @@ const MainTabs = () => {
   useOpenedReminders();
 
   return (
-    <>
-      <Tabs.Navigator
-        screenOptions={({ route: { name } }) => ({
-          ...HEADER_OPTIONS,
-          title: t(`tabs.${name}`),
-          tabBarAccessibilityLabel: t(`tabs.${name}`),
-          tabBarActiveTintColor: palette.accentText,
-          tabBarInactiveTintColor: palette.accentText,
-          tabBarLabelStyle: { fontSize: 12 },
-          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-          tabBarBadgeStyle: { color: palette.onAccent },
-          tabBarIcon: ({ focused, color }) => (
-            <Icon name={ICONS[name][focused ? 'active' : 'idle']} size={26} color={color} />
-          ),
-        })}
-      >
-        <Tabs.Screen name="Map" component={MapScreen} options={{ headerShown: false }} />
-        <Tabs.Screen name="Contacts" component={ContactsScreen} />
-        <Tabs.Screen name="Places" component={PlacesScreen} />
-        <Tabs.Screen
-          name="Calls"
-          component={CallsScreen}
-          options={{ tabBarBadge: due > MAX_BADGE ? `${MAX_BADGE}+` : due || undefined }}
-        />
-        <Tabs.Screen name="Settings" component={SettingsScreen} />
-      </Tabs.Navigator>
-      <PendingCallHost />
-    </>
+    <Tabs.Navigator
+      screenOptions={({ route: { name } }) => ({
+        ...HEADER_OPTIONS,
+        title: t(`tabs.${name}`),
+        tabBarAccessibilityLabel: t(`tabs.${name}`),
+        tabBarActiveTintColor: palette.accentText,
+        tabBarInactiveTintColor: palette.accentText,
+        tabBarLabelStyle: { fontSize: 12 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarBadgeStyle: { color: palette.onAccent },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon name={ICONS[name][focused ? 'active' : 'idle']} size={26} color={color} />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Map" component={MapScreen} options={{ headerShown: false }} />
+      <Tabs.Screen name="Contacts" component={ContactsScreen} />
+      <Tabs.Screen name="Places" component={PlacesScreen} />
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={{ tabBarBadge: due > MAX_BADGE ? `${MAX_BADGE}+` : due || undefined }}
+      />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
   );
 };
 

@@ -8,6 +8,7 @@ import CallDetailScreen from '@/screens/calls/CallDetailScreen';
 import CallEditScreen from '@/screens/calls/CallEditScreen';
 import ContactCallsScreen from '@/screens/calls/ContactCallsScreen';
 import DialerScreen from '@/screens/calls/DialerScreen';
+import PendingCallHost from '@/screens/calls/PendingCallHost';
 import ContactDetailScreen from '@/screens/contacts/ContactDetailScreen';
 import ContactEditScreen from '@/screens/contacts/ContactEditScreen';
 import RoutePreviewScreen from '@/screens/directions/RoutePreviewScreen';
@@ -118,6 +119,8 @@ const RootStack = () => {
           options={{ title: t('licences.title') }}
         />
       </Stack.Navigator>
+      {/* Outside the screens: iOS presents no modal from one that is covered. */}
+      <PendingCallHost />
     </NavigationContainer>
   );
 };
