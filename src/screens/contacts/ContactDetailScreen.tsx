@@ -17,6 +17,7 @@ import { deleteContact, getContactSummary } from '@/services/contactService';
 import { t } from '@/translations/i18n';
 import { faceOf, labelsOf } from '@/utils/faces';
 
+import SilentRemindersBanner from '../calls/SilentRemindersBanner';
 import RecordActions from '../editor/RecordActions';
 import DirectionsButton from '../location/DirectionsButton';
 import LocationSection from '../location/LocationSection';
@@ -53,6 +54,7 @@ const ContactDetailScreen = ({ navigation, route }: ScreenProps<'ContactDetail'>
             <CallButtons contact={contact} />
             <DirectionsButton record={contact} />
           </ButtonRow>
+          {contact.followUpAt && <SilentRemindersBanner />}
           <Section title={t('contacts.details')}>
             {contact.phones.map((number) => (
               <SectionRow

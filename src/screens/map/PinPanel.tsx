@@ -21,6 +21,7 @@ import { t } from '@/translations/i18n';
 import { faceOf, labelsOf } from '@/utils/faces';
 import { joinDetails } from '@/utils/text';
 
+import SilentRemindersBanner from '../calls/SilentRemindersBanner';
 import CallButtons from '../contacts/CallButtons';
 import DirectionsButton from '../location/DirectionsButton';
 import PanelHeader from './PanelHeader';
@@ -49,6 +50,7 @@ const PinPanel = ({ target }: { target: PinTarget }) => {
       </PanelHeader>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
         {contact?.followUpAt && <FollowUpLine dueAt={contact.followUpAt} />}
+        {contact?.followUpAt && <SilentRemindersBanner />}
         <Section>
           {lastNote && (
             <LastNoteRow
