@@ -1,12 +1,11 @@
-// React Native's AppState.
+// React Native's AppState. The preset's inert mock is in use before this runs, so it is filled in.
+import { AppState } from 'react-native';
+
 const listeners = new Set();
 
-const AppState = {
-  currentState: 'active',
-  addEventListener(type, listener) {
-    if (type === 'change') listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  },
+AppState.addEventListener = (type, listener) => {
+  if (type === 'change') listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
 };
 
 export default AppState;

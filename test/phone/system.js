@@ -1,13 +1,16 @@
 // The phone's system for one test file: at the start of each test, the app has never run on it.
 import * as appState from './appState';
+import * as datePicker from './datePicker';
 import * as linking from './linking';
 import * as localization from './localization';
 import * as location from './location';
+import { trackStores } from './memory';
 import * as network from './network';
 import * as notifications from './notifications';
 
 const STAND_INS = {
   'react-native/Libraries/AppState/AppState': appState,
+  '@react-native-community/datetimepicker': datePicker,
   'expo-linking': linking,
   'expo-localization': localization,
   'expo-location': location,
@@ -20,3 +23,5 @@ for (const [name, standIn] of Object.entries(STAND_INS)) {
   standIn.reset();
   beforeEach(() => void standIn.reset());
 }
+
+jest.doMock('zustand/vanilla', () => trackStores(jest.requireActual('zustand/vanilla')));
