@@ -4,6 +4,7 @@ import { getAppConfig } from '@/config/appConfig';
 
 import { comeBack, frontMap, launch, leave, relaunch, stayAway } from '../test/phone/app';
 import { MINUTE } from '../test/phone/clock';
+import { databaseFiles } from '../test/phone/databaseFiles';
 import { links } from '../test/phone/linking';
 import { gps } from '../test/phone/location';
 import { network } from '../test/phone/network';
@@ -33,6 +34,7 @@ const open = async (tab, name) => {
 beforeEach(() => getAppConfig.mockReturnValue({}));
 
 test('check 1: a fresh install shows the hint and two add buttons, and no pins', async () => {
+  databaseFiles.replace();
   await launch();
   ui.expectText('Add your first contact or place');
   expect(ui.buttons(/^Add (contact|place)$/)).toHaveLength(2);

@@ -1,4 +1,4 @@
-import { openLibrary } from '@/services/libraryService';
+import { openStorage } from '@/services/storageService';
 
 import { clearMemory } from './memory';
 
@@ -14,5 +14,5 @@ export const setUpClock = () =>
     jest.useFakeTimers({ now: new Date(2026, 2, 2, 10) });
     jest.clearAllTimers();
     clearMemory();
-    await openLibrary();
+    await openStorage();
   });
