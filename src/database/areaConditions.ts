@@ -1,9 +1,9 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 import type { Point, Viewport } from '@/interfaces/geoInterfaces';
-import type { Area, WorldBox } from '@/interfaces/queryInterfaces';
+import type { Area, WorldBox, WorldPoint } from '@/interfaces/queryInterfaces';
 import { EARTH_RADIUS_KM, toChord, toRadians, toUnitVector } from '@/utils/distance';
-import { toWorld, WORLD_SIZE } from '@/utils/mercator';
+import { cornersOf, toWorld, WORLD_SIZE } from '@/utils/mercator';
 import { viewOf } from '@/utils/view';
 
 import { allOf, anyOf } from './db';
@@ -14,16 +14,37 @@ export const separationFrom = (origin: Point): Sql => {
   return sql`((ux - ${x}) * (ux - ${x}) + (uy - ${y}) * (uy - ${y}) + (uz - ${z}) * (uz - ${z}))`;
 };
 
-/** Splits a span of x at 180°. `within` gets the offset that turns a stored x into the span's. */
-const acrossSpan = (west: number, east: number, within?: (offset: number) => Sql): Sql =>
-  anyOf(
-    ...[-WORLD_SIZE, 0, WORLD_SIZE].map(
-      (offset) =>
-        west - offset < WORLD_SIZE &&
-        east - offset >= 0 &&
-        allOf(sql`x BETWEEN ${west - offset} AND ${east - offset}`, within?.(offset)),
-    ),
+type Span = Pick<WorldBox, 'minX' | 'maxX'>;
+
+/** Splits a span of x at 180°. `within` gets each part, and what turns its x into the span's. */
+const acrossSpan = (
+  west: number,
+  east: number,
+  within?: (part: Span, offset: number) => Sql,
+): Sql => {
+  // An index finds a narrow span quickly. For a wide one, "+" has SQLite read every row just once.
+  const x = raw(east - west > WORLD_SIZE / 2 ? '+x' : 'x');
+  return anyOf(
+    ...[-WORLD_SIZE, 0, WORLD_SIZE].map((offset) => {
+      const minX = Math.max(Math.ceil(west - offset), 0);
+      const maxX = Math.min(Math.floor(east - offset), WORLD_SIZE - 1);
+      return (
+        minX <= maxX &&
+        allOf(sql`${x} BETWEEN ${minX} AND ${maxX}`, within?.({ minX, maxX }, offset))
+      );
+    }),
   );
+};
+
+/** Holds on the inner side of a clockwise edge. Left out when all of the box lies there. */
+const insideEdge = (from: WorldPoint, to: WorldPoint, box: WorldBox): Sql | false => {
+  // A direction of length 1 keeps the numbers within the 64 bits that the web can bind.
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const [dx, dy] = [(to.x - from.x) / length, (to.y - from.y) / length];
+  const least = dx * from.y - dy * from.x;
+  const cutsBox = cornersOf(box).some(({ x, y }) => dx * y - dy * x < least);
+  return cutsBox && sql`${dx} * y - ${dy} * x >= ${least}`;
+};
 
 const inView = (viewport: Viewport): Sql => {
   const { center, corners } = viewOf(viewport);
@@ -32,17 +53,18 @@ const inView = (viewport: Viewport): Sql => {
   // A view wider than the world counts each record once, at its copy nearest to the camera.
   const west = Math.max(Math.min(...xs), center.x - WORLD_SIZE / 2);
   const east = Math.min(Math.max(...xs), center.x + WORLD_SIZE / 2 - 1);
+  const minY = Math.max(Math.ceil(Math.min(...ys)), 0);
+  const maxY = Math.min(Math.floor(Math.max(...ys)), WORLD_SIZE);
 
-  return acrossSpan(west, east, (offset) =>
-    allOf(
-      sql`y BETWEEN ${Math.min(...ys)} AND ${Math.max(...ys)}`,
-      ...corners.map((from, index) => {
-        const to = corners[(index + 1) % corners.length] ?? from;
-        const [dx, dy] = [to.x - from.x, to.y - from.y];
-        return sql`${dx} * y - ${dy} * x >= ${dx * from.y - dy * (from.x - offset)}`;
-      }),
-    ),
-  );
+  return acrossSpan(west, east, (part, offset) => {
+    const moved = corners.map(({ x, y }) => ({ x: x - offset, y }));
+    return allOf(
+      (minY > 0 || maxY < WORLD_SIZE) && sql`y BETWEEN ${minY} AND ${maxY}`,
+      ...moved.map((from, index) =>
+        insideEdge(from, moved[index + 1] ?? moved[0]!, { ...part, minY, maxY }),
+      ),
+    );
+  });
 };
 
 const inRadius = (center: Point, km: number): Sql => {

@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 
 import { RADII_KM } from '@/utils/distance';
-import { MAX_TILT, MAX_ZOOM } from '@/utils/mapLimits';
+import { MAX_TILT, MAX_ZOOM, MIN_ZOOM } from '@/utils/mapLimits';
 import { EVERY_PIN } from '@/utils/pinFilter';
 
 import { EDGES, idsOf } from './records';
@@ -45,9 +45,9 @@ export const inputsFor = ({ groups, categories, contacts, places, calls }) => {
   const point = fc.oneof(fc.constantFrom(...EDGES), fc.constantFrom(...pins));
   const between = (min, max) => fc.integer({ min: min * 7, max: max * 7 }).map((step) => step / 7);
   const pose = fc.record({
-    zoom: fc.oneof(between(0, 3), between(0, MAX_ZOOM)),
+    zoom: fc.oneof(between(MIN_ZOOM, 3), between(MIN_ZOOM, MAX_ZOOM)),
     tilt: between(0, MAX_TILT),
-    bearing: between(-180, 180),
+    bearing: fc.oneof(fc.constant(0), between(-180, 180)),
   });
   const viewport = fc
     .tuple(point, pose, fc.constantFrom(...SIZES))
