@@ -6,8 +6,18 @@ import { sortKeyOf } from '@/utils/text';
 
 import { forAll, inputsFor, maybe } from '../../test/queries/inputs';
 import { expectRanked, holdsWords, millimetres, scanOf } from '../../test/queries/plainScan';
-import { ask, contact, idsOf, listIds, mixedLibrary, openWith } from '../../test/queries/records';
+import {
+  ask,
+  at,
+  call,
+  contact,
+  idsOf,
+  listIds,
+  mixedLibrary,
+  openWith,
+} from '../../test/queries/records';
 import { queryCalls } from './callQueries';
+import { FEW_CONTACTS } from './conditions';
 import { queryContacts, queryLetters } from './contactQueries';
 import { queryPlaces } from './placeQueries';
 
@@ -108,4 +118,17 @@ test('a contact is listed under its first letter, whatever its accent, script or
     'Z: Zoe',
     'Ж: Жанна',
   ]);
+});
+
+test('calls are found by the name and the place of their contact, among many contacts too', async () => {
+  const many = Array.from({ length: FEW_CONTACTS + 1 }, (_, n) =>
+    contact(`Ana ${n}`, { location: at(0, 0) }),
+  );
+  await openWith({
+    contacts: [...many, contact('Ben', { location: at(1, 1) })],
+    calls: ['Ana 7', 'Ben', null].map((contactId) => call(`${contactId}`, { contactId })),
+  });
+  const area = { kind: 'radius', center: at(0, 0), km: 1 };
+  expect(await listIds(queryCalls, { text: 'ana' })).toEqual(['Ana 7']);
+  expect(await listIds(queryCalls, { area })).toEqual(['Ana 7']);
 });

@@ -22,16 +22,20 @@ const holds = (column: 'search_text' | 'folded_name', { text, digits }: SearchWo
     digits !== undefined && sql`${raw(column)} GLOB ${globOf(digits)}`,
   );
 
+// A long word rules out most rows, so that the others are seldom looked for.
+const rarestFirst = (text: string): SearchWord[] =>
+  toSearchWords(text).sort((a, b) => b.text.length - a.text.length);
+
 /** Every word must be in the row's own text or in the name of something that it belongs to. */
 const matches = (text: string, belongsTo?: (isNamed: Sql) => Sql): Sql =>
   allOf(
-    ...toSearchWords(text).map((word) =>
+    ...rarestFirst(text).map((word) =>
       anyOf(holds('search_text', word), belongsTo?.(holds('folded_name', word))),
     ),
   );
 
 export const nameMatches = (text: string): Sql =>
-  allOf(...toSearchWords(text).map((word) => holds('folded_name', word)));
+  allOf(...rarestFirst(text).map((word) => holds('folded_name', word)));
 
 export const hasWords = (text = ''): boolean => toSearchWords(text).length > 0;
 
@@ -43,8 +47,15 @@ const inGroups = (groupIds: Sql): Sql => sql`+contacts.rowid IN (
 const inCategories = (categoryIds: Sql): Sql =>
   sql`+places.rowid IN (SELECT rowid FROM places WHERE category_id IN ${categoryIds})`;
 
-const withContacts = (condition: Sql): Sql => sql`+calls.rowid IN (
-  SELECT rowid FROM calls WHERE contact_id IN (SELECT id FROM contacts WHERE ${condition}))`;
+export const FEW_CONTACTS = 1000;
+
+/** The calls of few contacts are listed at once. With many, asking call by call fills a page sooner. */
+const withContacts = (condition: Sql): Sql => {
+  const found = sql`FROM contacts WHERE ${condition}`;
+  return sql`iif((SELECT 1 ${found} LIMIT 1 OFFSET ${FEW_CONTACTS}),
+    EXISTS (SELECT 1 ${found} AND id = calls.contact_id),
+    +calls.rowid IN (SELECT rowid FROM calls WHERE contact_id IN (SELECT id ${found})))`;
+};
 
 export const contactCondition = ({ text = '', groupIds, area, unlocatedOnly }: ContactQuery): Sql =>
   allOf(
