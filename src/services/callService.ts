@@ -1,4 +1,5 @@
 import { queryCalls, removeCall, storeCalls } from '@/database/callQueries';
+import { findContact } from '@/database/contactQueries';
 import type { Db } from '@/database/db';
 import { markCallLogged } from '@/database/pendingCallQueries';
 import { closeReminder } from '@/database/reminderQueries';
@@ -40,6 +41,8 @@ export const saveCall = async (draft: CallDraft, id = newId()): Promise<string> 
   const isNewReminder = await changeRecords(async (db) => {
     const stored = await findCall(db, id);
     const { duration, dueAt, ...fields } = parseForm(callForm(stored), draft);
+    // The contact may have been deleted while the note was being typed.
+    if (fields.contactId && !(await findContact(db, fields.contactId))) fields.contactId = null;
     const reminder = reminderFor(id, dueAt, stored);
     await storeCalls(
       db,

@@ -12,6 +12,8 @@ export interface CallEvent {
 
 export const LEAVE_WITHIN_MS = 5000;
 
+const LONGEST_PROMPT_MS = 30_000;
+
 // A longer absence says when the app was next opened, not how long the call took.
 const LONGEST_LIKELY_CALL_MS = 4 * 60 * 60 * 1000;
 
@@ -24,7 +26,8 @@ export const phaseOf = (call: CallTimes): 'dialing' | 'away' | 'logging' => {
 export const advance = (call: CallTimes, { type, at }: CallEvent): CallTimes | null => {
   if (call.returnedAt !== null) {
     // iOS hands the app back for a moment between its "Call?" prompt and the call itself.
-    const isSameCall = type === 'left' && at - call.returnedAt < LEAVE_WITHIN_MS;
+    const wasPrompt = call.leftAt !== null && call.returnedAt - call.leftAt <= LONGEST_PROMPT_MS;
+    const isSameCall = wasPrompt && type === 'left' && at - call.returnedAt < LEAVE_WITHIN_MS;
     return isSameCall ? { ...call, returnedAt: null } : call;
   }
   // The app may have been killed before it could record leaving, so a launch never discards.

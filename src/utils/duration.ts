@@ -1,8 +1,8 @@
-import { fold } from './fold';
+import { toPlainFigures } from './digits';
 
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 
-const CLOCK = /^(?:(\d+):(?=\d\d:))?(\d+):([0-5]\d)$/;
+const CLOCK = /^(?:(\d+):(?=[0-5]\d:))?(\d+):([0-5]\d)$/;
 const MINUTES = /^\d+(?:[.,]\d+)?$/;
 const WORDS =
   /^(?:(\d+(?:[.,]\d+)?)h(?:ours?|rs?)?)?(?:(\d+(?:[.,]\d+)?)m(?:in(?:ute)?s?)?)?(?:(\d+)s(?:ec(?:ond)?s?)?)?$/;
@@ -11,7 +11,7 @@ const toNumber = (digits = '0'): number => Number(digits.replace(',', '.'));
 
 /** Seconds from "4:30", "1:04:30", "5" (minutes) or "1 h 5 min". Empty is 0; unreadable is null. */
 export const parseDuration = (text: string): number | null => {
-  const typed = fold(text).trim();
+  const typed = toPlainFigures(text).toLowerCase();
   if (MINUTES.test(typed)) return Math.round(toNumber(typed) * 60);
   const parts = CLOCK.exec(typed) ?? WORDS.exec(typed.replace(/\s+(?=[a-z])|([a-z])\s+/g, '$1'));
   return (
