@@ -12,6 +12,7 @@ import { notifier } from '@/device/notifier';
 import { onForegroundChange } from '@/device/system';
 import type { Alert, Unsubscribe } from '@/interfaces/deviceInterfaces';
 import { t } from '@/translations/i18n';
+import { isDue } from '@/utils/dates';
 import { createQueue } from '@/utils/serialQueue';
 
 import { reader, recordsRevision } from './libraryService';
@@ -55,11 +56,15 @@ const reconcile = async (renewAll: boolean): Promise<boolean> => {
   const missing = upcoming.filter(
     (alert) => renewAll || !isAmong(existing, alert) || stale.some(({ id }) => id === alert.id),
   );
-  for (const alert of missing) await notifier.schedule(alert);
+  const refused: Alert[] = [];
+  for (const alert of missing) await notifier.schedule(alert).catch(() => refused.push(alert));
 
-  const alerted = [...upcoming, ...overdue].map(({ id }) => id);
+  const alerted = [...upcoming, ...overdue]
+    .filter((alert) => !refused.includes(alert))
+    .map(({ id }) => id);
   if (stale.length || missing.length) await withTransaction((db) => markNotified(db, alerted));
-  return isAllowed;
+  // iOS refuses a time that has just passed, which says nothing about the others.
+  return isAllowed && refused.every(({ dueAt }) => isDue(dueAt, Date.now()));
 };
 
 const enqueue = createQueue();
