@@ -60,7 +60,7 @@ test('"Delete all data" leaves no text, photo or setting in the browser', async 
 
 /** Runs in the worker: after so many writes, no file can grow, as when the quota is spent. */
 const fillAfter = (writes) => {
-  const { prototype } = FileSystemSyncAccessHandle;
+  const { prototype } = self.FileSystemSyncAccessHandle;
   const write = (self.plainWrite ??= prototype.write);
   prototype.write = function (data, options) {
     if (writes-- <= 0 && options.at + data.byteLength > this.getSize()) {

@@ -12,7 +12,7 @@ const NOTES = 'A long note. '.repeat(300);
 
 /** Runs in the worker: counts SQLite's writes, and stands still for good before the given one. */
 const stopAtWrite = (stop) => {
-  const { prototype } = FileSystemSyncAccessHandle;
+  const { prototype } = self.FileSystemSyncAccessHandle;
   const write = (self.plainWrite ??= prototype.write);
   self.writes = 0;
   prototype.write = function (...args) {
