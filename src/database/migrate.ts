@@ -13,22 +13,18 @@ const SESSION_SETTINGS = `
   PRAGMA temp_store = MEMORY;`;
 
 /** Brings a database to today's schema in one transaction, with `seed` if it is new. */
-export const migrate = async (
-  db: Db,
-  seed: (db: Db) => Promise<void>,
-  migrations = MIGRATIONS,
-): Promise<void> => {
+export const migrate = async (db: Db, seed: (db: Db) => Promise<void>): Promise<void> => {
   const version = await count(db, sql`SELECT user_version AS count FROM pragma_user_version`);
   const tables = await count(db, sql`SELECT count(*) AS count FROM sqlite_schema`);
-  if (version > migrations.length) throw new UserError(t('errors.newerDatabase'));
+  if (version > MIGRATIONS.length) throw new UserError(t('errors.newerDatabase'));
   if (tables ? version < 1 : version !== 0) throw new UserError(t('errors.damagedDatabase'));
 
   await db.exec(SESSION_SETTINGS);
-  if (version === migrations.length) return;
+  if (version === MIGRATIONS.length) return;
 
   await inTransaction(db, async () => {
-    for (const migration of migrations.slice(version)) await db.exec(migration);
+    for (const migration of MIGRATIONS.slice(version)) await db.exec(migration);
     if (version === 0) await seed(db);
-    await db.exec(`PRAGMA user_version = ${migrations.length}`);
+    await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 };
