@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { fold } from '@/utils/fold';
-import { toSearchWords } from '@/utils/searchWords';
 import { sortKeyOf } from '@/utils/text';
 
 import { forAll, inputsFor } from '../../test/queries/inputs';
@@ -18,11 +17,13 @@ import {
   place,
 } from '../../test/queries/records';
 import { queryCalls } from './callQueries';
+import { hasWords } from './conditions';
 import { removeContact } from './contactQueries';
 import { storeGroups } from './labelQueries';
-import { searchRecords } from './searchQueries';
+import { createSearch } from './searchQueries';
 
-const search = async (text, limit = 50) => idsOf(await ask(searchRecords, text, limit));
+const search = async (text, limit = 50, find = createSearch()) =>
+  idsOf(await ask(find, text, limit));
 
 describe('search forgives case and accents, and has no wildcards', () => {
   const NAMES = Object.entries({
@@ -103,13 +104,13 @@ test('names come first, and among them those that start with the text', async ()
   expect(await search('rose', 3)).toEqual(ranked.slice(0, 3));
 });
 
-test('results and their order agree with a plain scan', async () => {
+describe('results and their order agree with a plain scan', () => {
   const library = mixedLibrary();
   const scan = scanOf(library);
-  await openWith(library);
-  const texts = inputsFor(library).text.filter((text) => toSearchWords(text).length > 0);
+  const texts = inputsFor(library).text;
+  beforeAll(() => openWith(library));
 
-  await forAll(texts, fc.constantFrom(5, 55, 1000), async (text, limit) => {
+  const expectFound = async (text, limit, find) => {
     const calls = scan.calls({}).filter((entry) => holdsWords(entry.text, text));
     const records = [...scan.contacts({ text }), ...scan.places({ text }), ...calls];
     const rankOf = ({ kind, name, startedAt }) => {
@@ -117,6 +118,18 @@ test('results and their order agree with a plain scan', async () => {
       if (!holdsWords(fold(name), text)) return [2, kind, sortKeyOf(name)];
       return [sortKeyOf(name).startsWith(fold(text).trim()) ? 0 : 1, kind, sortKeyOf(name)];
     };
-    expectRanked(await search(text, limit), records, rankOf, limit);
+    expectRanked(await search(text, limit, find), hasWords(text) ? records : [], rankOf, limit);
+  };
+
+  test('for pasted text', () =>
+    forAll(texts, fc.constantFrom(5, 55, 1000), (text, limit) => expectFound(text, limit)));
+
+  test('at each keystroke, and on asking for more', () => {
+    const find = createSearch();
+    return forAll(texts, async (text) => {
+      let typed = '';
+      for (const character of text) await expectFound((typed += character), 5, find);
+      await expectFound(text, 55, find);
+    });
   });
 });

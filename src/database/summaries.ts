@@ -55,20 +55,23 @@ const SHAPES: Record<Kind, string> = { contact: CONTACT, place: PLACE, call: CAL
 export const refsOf = (kind: Kind): Sql =>
   raw(`SELECT '${kind}' AS kind, ${TABLES[kind]}.rowid AS row`);
 
-/** The summaries of a query's refs, in its order. It is one statement, since each costs a trip. */
+/** Adds to each of a query's refs its summary as `json`, in the same statement and order. */
+export const withSummaries = (kinds: Kind[], refs: Sql): Sql => {
+  const shapes = kinds.map(
+    (kind) => `WHEN '${kind}' THEN (SELECT ${SHAPES[kind]} FROM ${TABLES[kind]} WHERE rowid = row)`,
+  );
+  return sql`WITH refs AS MATERIALIZED (${refs})
+    SELECT *, CASE kind ${raw(shapes.join(' '))} END AS json FROM refs`;
+};
+
+export const toSummaries = <K extends Kind>(rows: { json: string }[]): SummaryOf<K>[] =>
+  rows.map(({ json }) => JSON.parse(json) as SummaryOf<K>);
+
 export const selectSummaries = async <K extends Kind>(
   db: Db,
   kinds: K[],
   refs: Sql,
-): Promise<SummaryOf<K>[]> => {
-  const shapes = kinds.map(
-    (kind) => `WHEN '${kind}' THEN (SELECT ${SHAPES[kind]} FROM ${TABLES[kind]} WHERE rowid = row)`,
-  );
-  const rows = await db.all<{ json: string }>(sql`
-    WITH refs AS MATERIALIZED (${refs})
-    SELECT CASE kind ${raw(shapes.join(' '))} END AS json FROM refs`);
-  return rows.map(({ json }) => JSON.parse(json) as SummaryOf<K>);
-};
+): Promise<SummaryOf<K>[]> => toSummaries(await db.all(withSummaries(kinds, refs)));
 
 export const findSummary = async <K extends Kind>(
   db: Db,

@@ -42,6 +42,7 @@ export const openLibrary = async (): Promise<{ isNew: boolean }> => {
     const records = LIBRARY.createRecords?.();
     return records ? storeRecords(db, records, deviceRegion()) : seedCategories(db);
   });
+  announceChange();
   return { isNew };
 };
 

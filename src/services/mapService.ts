@@ -1,15 +1,19 @@
 import { countUnlocated, queryMarkers, queryPinBounds } from '@/database/markerQueries';
 import { countNearby, queryNearby } from '@/database/nearbyQueries';
-import { searchRecords } from '@/database/searchQueries';
+import { createSearch } from '@/database/searchQueries';
 import { findSummary } from '@/database/summaries';
 import type { PinTarget } from '@/interfaces/queryInterfaces';
 
-import { reader } from './libraryService';
+import { reader, recordsRevision } from './libraryService';
 
 export const listMarkers = reader(queryMarkers);
 export const getPinBounds = reader(queryPinBounds);
 export const countOffMap = reader(countUnlocated);
 export const summarizeNearby = reader(countNearby);
 export const listNearby = reader(queryNearby);
-export const searchLibrary = reader(searchRecords);
 export const getPin = reader((db, { kind, id }: PinTarget) => findSummary(db, kind, id));
+
+let search = createSearch();
+recordsRevision.subscribe(() => (search = createSearch()));
+
+export const searchLibrary = reader((db, text: string, limit: number) => search(db, text, limit));

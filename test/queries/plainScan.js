@@ -8,12 +8,16 @@ import { isInView } from '@/utils/view';
 
 import { idsOf, REGION } from './records';
 
-export const holdsWords = (folded, search = '') =>
-  toSearchWords(search).every(
-    ({ text, digits = text }) => folded.includes(text) || folded.includes(digits),
-  );
+const wordsOf = new Map();
 
-export const isInArea = (area, point) => {
+export const holdsWords = (folded, search = '') => {
+  if (!wordsOf.has(search)) wordsOf.set(search, toSearchWords(search));
+  return wordsOf
+    .get(search)
+    .every(({ text, digits = text }) => folded.includes(text) || folded.includes(digits));
+};
+
+const isInArea = (area, point) => {
   if (!area || !point) return !area;
   return area.kind === 'view'
     ? isInView(area.viewport, point)
