@@ -14,7 +14,8 @@ import { useNow } from '@/stores/clockStore';
 import { useTheme } from '@/theme/useTheme';
 import { t } from '@/translations/i18n';
 
-import { HEADER_OPTIONS } from './headerOptions';
+import { COVERED, isCovered } from './coveredScreens';
+import { useHeaderOptions } from './useHeaderOptions';
 import { useOpenedReminders } from './useOpenedReminders';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -34,21 +35,27 @@ const MainTabs = () => {
   const { palette } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const due = useQuery(summarizeReminders, new Date(useNow()).toISOString()).data?.due ?? 0;
+  const headerOptions = useHeaderOptions();
   useOpenedReminders();
 
   return (
     <Tabs.Navigator
-      screenOptions={({ route: { name } }) => ({
-        ...HEADER_OPTIONS,
-        title: t(`tabs.${name}`),
-        tabBarAccessibilityLabel: t(`tabs.${name}`),
+      screenOptions={(screen) => ({
+        ...headerOptions,
+        title: t(`tabs.${screen.route.name}`),
+        sceneStyle: isCovered(screen) && COVERED,
+        tabBarAccessibilityLabel: t(`tabs.${screen.route.name}`),
         tabBarActiveTintColor: palette.accentText,
         tabBarInactiveTintColor: palette.accentText,
-        tabBarLabelStyle: { fontSize: 12 },
+        tabBarLabelStyle: { fontSize: 12, fontWeight: isCovered(screen) ? 'normal' : 'bold' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarBadgeStyle: { color: palette.onAccent },
         tabBarIcon: ({ focused, color }) => (
-          <Icon name={ICONS[name][focused ? 'active' : 'idle']} size={26} color={color} />
+          <Icon
+            name={ICONS[screen.route.name][focused ? 'active' : 'idle']}
+            size={26}
+            color={color}
+          />
         ),
       })}
     >

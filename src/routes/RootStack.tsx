@@ -1,6 +1,6 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import IconButton from '@/components/buttons/IconButton';
 import type { StackParams } from '@/interfaces/routeInterfaces';
@@ -21,39 +21,39 @@ import { useSession } from '@/stores/sessionStore';
 import { useTheme } from '@/theme/useTheme';
 import { t } from '@/translations/i18n';
 
-import { HEADER_OPTIONS } from './headerOptions';
+import { COVERED, isCovered } from './coveredScreens';
+import { focusMemory } from './focusMemory';
 import MainTabs from './MainTabs';
+import { NAVIGATION_THEMES } from './navigationTheme';
+import { useDoubleClickGuard } from './useDoubleClickGuard';
+import { useHeaderOptions } from './useHeaderOptions';
 
 const Stack = createStackNavigator<StackParams>();
 
 const SCREEN_OPTIONS: StackNavigationOptions = {
-  ...HEADER_OPTIONS,
   headerMode: 'screen',
-  // Without a bounded height, a list on the web would draw every row.
-  cardStyle: { flex: 1 },
+  ...Platform.select({ web: { detachPreviousScreen: false } }),
   headerLeft: ({ onPress }) =>
     onPress && <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress} />,
 };
 
 const RootStack = () => {
-  const { scheme, palette } = useTheme();
+  const { scheme } = useTheme();
   const session = useSession();
-  const theme = useMemo((): Theme => {
-    const { page, card, accent, ink } = palette;
-    const colors = {
-      primary: accent,
-      notification: accent,
-      background: page,
-      card: page,
-      border: card,
-      text: ink,
-    };
-    return { ...DefaultTheme, dark: scheme === 'dark', colors };
-  }, [scheme, palette]);
+  const headerOptions = useHeaderOptions();
+  useDoubleClickGuard();
 
   return (
-    <NavigationContainer key={session} theme={theme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <NavigationContainer key={session} theme={NAVIGATION_THEMES[scheme]}>
+      <Stack.Navigator
+        screenOptions={(screen) => ({
+          ...headerOptions,
+          ...SCREEN_OPTIONS,
+          // Without a bounded height, a list on the web would draw every row.
+          cardStyle: [{ flex: 1 }, isCovered(screen) && COVERED],
+        })}
+        screenListeners={focusMemory}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
         <Stack.Screen
           name="ContactDetail"
