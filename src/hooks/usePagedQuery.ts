@@ -11,6 +11,8 @@ export interface PagedRows<T> {
   /** Undefined until the first page arrives. */
   rows?: T[];
   error?: unknown;
+  /** False while the rows are still those of an earlier query. */
+  isCurrent: boolean;
   /** The `listKey` that the rows belong to. */
   listKey?: string;
   /** Whether the rows started part of the way down, so that earlier ones can arrive. */
@@ -60,6 +62,7 @@ export const usePagedQuery = <Query, T>(
     listKey: data?.listKey,
     growsUpward: !!data?.startAt,
     error,
+    isCurrent,
     loadEarlier() {
       if (isCurrent && startAt + first * PAGE_SIZE > 0) setGrown({ ...grown, first: first - 1 });
     },

@@ -5,7 +5,13 @@ import { t } from '@/translations/i18n';
 export interface Question<T> {
   title: string;
   message?: string;
-  choices: { label: string; value: T; isMain?: boolean; disabled?: boolean }[];
+  choices: {
+    label: string;
+    value: T;
+    isMain?: boolean;
+    isSelected?: boolean;
+    disabled?: boolean;
+  }[];
   cancelLabel?: string;
 }
 

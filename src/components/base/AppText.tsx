@@ -14,12 +14,14 @@ interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
 }
 
+// Large type grows less with the user's text size.
+const HEADINGS: Partial<Record<keyof typeof VARIANTS, TextProps>> = {
+  display: { role: 'heading', maxFontSizeMultiplier: 1.5 },
+  title: { role: 'heading', maxFontSizeMultiplier: 1.75 },
+};
+
 const AppText = ({ variant = 'body', className = '', ...props }: Props) => (
-  <Text
-    role={variant === 'display' || variant === 'title' ? 'heading' : undefined}
-    className={`${VARIANTS[variant]} ${className}`}
-    {...props}
-  />
+  <Text className={`${VARIANTS[variant]} ${className}`} {...HEADINGS[variant]} {...props} />
 );
 
 export default AppText;

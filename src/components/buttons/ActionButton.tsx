@@ -11,6 +11,8 @@ interface Props {
   icon?: IconName;
   /** The screen's one red action. */
   isMain?: boolean;
+  /** Takes the page's colour, to stand out on a card. */
+  isOnCard?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
   className?: string;
@@ -21,6 +23,7 @@ const ActionButton = ({
   onPress,
   icon,
   isMain,
+  isOnCard,
   isBusy,
   disabled,
   className = '',
@@ -28,6 +31,7 @@ const ActionButton = ({
   const { palette } = useTheme();
   const isRed = isMain && !disabled;
   const color = isRed ? palette.onAccent : palette.ink;
+  const ground = isOnCard ? 'bg-page' : 'bg-card';
   return (
     <Pressable
       role="button"
@@ -35,8 +39,8 @@ const ActionButton = ({
       aria-busy={isBusy}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${
-        isRed ? 'bg-accent active:bg-accentPressed' : 'bg-card active:opacity-50'
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-xl px-4 py-1 ${
+        isRed ? 'bg-accent active:bg-accentPressed' : `${ground} active:opacity-50`
       } ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? (

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useTheme } from '@/theme/useTheme';
 
 import AppText from '../base/AppText';
+import ColorDot from '../base/ColorDot';
 import Icon, { type IconName } from '../base/Icon';
 import { selectionProps } from './selectionProps';
 
@@ -28,7 +29,7 @@ const Chip = ({ label, onPress, icon, color, isSelected, disabled, opensMenu }: 
       {...(opensMenu ? {} : selectionProps(isSelected))}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-11 max-w-full justify-center active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 max-w-full justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border border-page px-3 shadow-sm ${
@@ -36,12 +37,7 @@ const Chip = ({ label, onPress, icon, color, isSelected, disabled, opensMenu }: 
         }`}
       >
         {icon && <Icon name={icon} size={18} color={ink} />}
-        {color && (
-          <View
-            className="h-3 w-3 rounded-full border border-white"
-            style={{ backgroundColor: color }}
-          />
-        )}
+        {color && <ColorDot color={color} size={12} />}
         <AppText
           variant={isSelected ? 'onAccent' : 'strong'}
           className="shrink"

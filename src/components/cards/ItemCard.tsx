@@ -23,8 +23,9 @@ const ItemCard = ({ emblem, title, subtitle, aside, children, onPress }: Props) 
   >
     {emblem}
     <View className="flex-1 justify-center gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="strong" numberOfLines={1} className="max-w-full">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {/* A short aside keeps its place beside a long title; a long one goes under it. */}
+        <AppText variant="strong" numberOfLines={1} className="min-w-0 grow basis-2/3">
           {title}
         </AppText>
         {aside}

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import AppText from '../base/AppText';
+import ColorDot from '../base/ColorDot';
 import Icon, { type IconName } from '../base/Icon';
 import { selectionProps } from '../buttons/selectionProps';
 
 interface Props {
-  icon: IconName;
-  iconColor?: string;
+  icon?: IconName;
+  /** A group's colour, shown as a dot. */
+  color?: string;
   label: string;
   detail?: string | null;
   /** Text at the row's end. */
@@ -17,23 +19,26 @@ interface Props {
   onPress?(): void;
   /** Makes the row one of a choice, with a tick in place of the chevron. */
   isSelected?: boolean;
+  disabled?: boolean;
 }
 
 const ROW = 'min-h-12 flex-row items-center gap-3 py-2';
 
 const SectionRow = ({
   icon,
-  iconColor,
+  color,
   label,
   detail,
   value,
   children,
   onPress,
   isSelected,
+  disabled,
 }: Props) => {
   const content = (
     <>
-      <Icon name={icon} color={iconColor} />
+      {icon && <Icon name={icon} />}
+      {color && <ColorDot color={color} size={20} />}
       <View className="flex-1">
         <AppText variant="strong">{label}</AppText>
         {!!detail && (
@@ -52,7 +57,8 @@ const SectionRow = ({
       role="button"
       {...selectionProps(isSelected)}
       onPress={() => onPress()}
-      className={`${ROW} active:opacity-50`}
+      disabled={disabled}
+      className={`${ROW} active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
     >
       {content}
       {isSelected !== false && <Icon name={isSelected ? 'check-bold' : 'chevron-right'} />}

@@ -17,11 +17,11 @@ const Banner = ({ message, icon = 'information-outline', action }: Props) => (
   <View
     role="status"
     aria-live="polite"
-    className="min-h-11 flex-row flex-wrap items-center gap-x-2 overflow-hidden rounded-lg border-l-4 border-accent bg-card pl-3"
+    className="min-h-11 flex-row flex-wrap items-center gap-2 overflow-hidden rounded-lg border-l-4 border-accent bg-card py-1.5 pl-3 pr-1.5"
   >
     <Icon name={icon} />
-    <AppText className="flex-1 basis-36 py-2 pr-3">{message}</AppText>
-    {action && <ActionButton label={action.label} onPress={action.onPress} className="ml-auto" />}
+    <AppText className="flex-1 basis-24">{message}</AppText>
+    {action && <ActionButton isOnCard {...action} className="ml-auto max-w-full" />}
   </View>
 );
 

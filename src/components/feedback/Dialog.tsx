@@ -1,23 +1,36 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { t } from '@/translations/i18n';
+
 import AppText from '../base/AppText';
+import ActionButton from '../buttons/ActionButton';
+import ButtonRow from '../buttons/ButtonRow';
 import Overlay from '../layout/Overlay';
 
 interface Props {
   title: string;
   onClose(): void;
+  cancelLabel?: string;
+  /** The red button beside Cancel. */
+  action?: { label: string; onPress(): void; disabled?: boolean; isBusy?: boolean };
   children: ReactNode;
 }
 
-/** A centred card over the screen. */
-const Dialog = ({ title, onClose, children }: Props) => (
+/** A centred card over the screen. Its buttons stay in sight while the rest scrolls. */
+const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, children }: Props) => (
   <Overlay title={title} onClose={onClose} className="justify-center p-4">
     <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page">
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4 pb-2">
         <AppText variant="title">{title}</AppText>
         {children}
       </ScrollView>
+      <View className="p-4 pt-3">
+        <ButtonRow>
+          <ActionButton className="grow" label={cancelLabel} onPress={onClose} />
+          {action && <ActionButton isMain className="grow" {...action} />}
+        </ButtonRow>
+      </View>
     </View>
   </Overlay>
 );

@@ -13,7 +13,7 @@ interface Props {
 }
 
 const EmptyState = ({ icon, title, message, children }: Props) => (
-  <View className="items-center gap-3 p-6">
+  <View className="items-center gap-3 px-6 py-8">
     <View className="h-16 w-16 items-center justify-center rounded-full bg-card">
       <Icon name={icon} size={32} />
     </View>

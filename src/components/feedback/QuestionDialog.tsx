@@ -1,22 +1,33 @@
 import type { Question } from '@/stores/dialogStore';
-import { t } from '@/translations/i18n';
 
 import AppText from '../base/AppText';
-import ActionButton from '../buttons/ActionButton';
+import Section from '../cards/Section';
+import SectionRow from '../cards/SectionRow';
 import Dialog from './Dialog';
 
 interface Props<T> extends Question<T> {
   answer(value: T | undefined): void;
 }
 
-const QuestionDialog = <T,>({ title, message, choices, cancelLabel, answer }: Props<T>) => (
-  <Dialog title={title} onClose={() => answer(undefined)}>
-    {message && <AppText>{message}</AppText>}
-    {choices.map(({ value, ...button }, index) => (
-      <ActionButton key={index} {...button} onPress={() => answer(value)} />
-    ))}
-    <ActionButton label={cancelLabel ?? t('common.cancel')} onPress={() => answer(undefined)} />
-  </Dialog>
-);
+/** A main choice is the red button; any others are rows. */
+const QuestionDialog = <T,>({ title, message, choices, cancelLabel, answer }: Props<T>) => {
+  const main = choices.find(({ isMain }) => isMain);
+  return (
+    <Dialog
+      title={title}
+      cancelLabel={cancelLabel}
+      action={main && { label: main.label, onPress: () => answer(main.value) }}
+      onClose={() => answer(undefined)}
+    >
+      {message && <AppText>{message}</AppText>}
+      <Section>
+        {choices.map(
+          ({ value, isMain, ...row }, index) =>
+            !isMain && <SectionRow key={index} {...row} onPress={() => answer(value)} />,
+        )}
+      </Section>
+    </Dialog>
+  );
+};
 
 export default QuestionDialog;

@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import type { SyntheticEvent } from 'react';
 
-import { useTheme } from '@/theme/useTheme';
-
 import type { DateInputProps } from './dateInputInterfaces';
 
+// The font that React Native's own text has in a browser.
+const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, sans-serif';
+
 const DateInput = ({ label, mode, value, onChange }: DateInputProps) => {
-  const { scheme } = useTheme();
   const shown = value && mode === 'datetime' ? format(value, "yyyy-MM-dd'T'HH:mm") : (value ?? '');
 
   const read = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void => {
@@ -25,7 +25,7 @@ const DateInput = ({ label, mode, value, onChange }: DateInputProps) => {
       onChange={read}
       // A half-typed date fires no change.
       onBlur={read}
-      style={{ colorScheme: scheme, fontFamily: 'system-ui' }}
+      style={{ fontFamily: SYSTEM_FONT }}
       className="min-h-12 min-w-0 flex-1 rounded-xl border-2 border-solid border-card bg-card px-3 text-base text-ink outline-none focus:border-accent"
     />
   );

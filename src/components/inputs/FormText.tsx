@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { useController } from 'react-hook-form';
 
+import { EnterContext } from './enterContext';
 import Labelled from './Labelled';
 import TextBox, { type TextBoxProps } from './TextBox';
 
@@ -9,9 +11,17 @@ const FormText = ({ name, ...props }: TextBoxProps & { name: string }) => {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<Record<string, string>>({ name });
+  const onEnter = use(EnterContext);
   return (
     <Labelled label={props.label} error={fieldState.error?.message}>
-      <TextBox ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} {...props} />
+      <TextBox
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        onEnter={props.multiline ? undefined : onEnter}
+        {...props}
+      />
     </Labelled>
   );
 };

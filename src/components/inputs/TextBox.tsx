@@ -12,9 +12,11 @@ export interface TextBoxProps extends TextInputProps {
   icon?: IconName;
   /** A button inside the box's right end. */
   accessory?: ReactNode;
+  /** Acts on the Enter key, and keeps the focus for a correction or the next entry. */
+  onEnter?(): void;
 }
 
-const TextBox = ({ label, icon, accessory, className = '', ...props }: TextBoxProps) => {
+const TextBox = ({ label, icon, accessory, onEnter, className = '', ...props }: TextBoxProps) => {
   const { palette, scheme } = useTheme();
   return (
     <View className="justify-center">
@@ -23,9 +25,10 @@ const TextBox = ({ label, icon, accessory, className = '', ...props }: TextBoxPr
         placeholderTextColor={palette.muted}
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent web:outline-none ${
+        className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent web:text-ellipsis web:outline-none ${
           props.multiline ? 'min-h-28' : 'min-h-12'
         } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'} ${className}`}
+        {...(onEnter && { onSubmitEditing: () => onEnter(), blurOnSubmit: false })}
         {...props}
       />
       {icon && (

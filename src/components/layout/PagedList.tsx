@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PagedRows } from '@/hooks/usePagedQuery';
@@ -9,13 +9,22 @@ import { UserError } from '@/utils/errors';
 import AppText from '../base/AppText';
 import EmptyState from '../feedback/EmptyState';
 import Failure from '../feedback/Failure';
+import NoMatches from '../feedback/NoMatches';
+import { restoreRowOrder } from './rowOrder';
+
+export interface ListFilters {
+  areActive: boolean;
+  clear(): void;
+}
 
 interface Props<T> {
   paged: PagedRows<T>;
   renderRow(row: T): ReactElement;
   /** A title stands over each run of rows that share it. */
   sectionOf?(row: T): string;
+  /** For a list with no rows and no filter. */
   empty: ReactElement;
+  filters?: ListFilters;
   columns?: number;
 }
 
@@ -24,9 +33,14 @@ const CONTENT = { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 88 };
 
 /** A virtualised list that asks for pages as it is scrolled. */
 const PagedList = <T extends { id: string }>(props: Props<T>) => {
-  const { paged, renderRow, sectionOf, empty, columns } = props;
+  const { paged, renderRow, sectionOf, empty, filters, columns } = props;
   const { rows, error, listKey, growsUpward } = paged;
   const list = useRef<FlashListRef<T>>(null);
+
+  // Rows outlast their filters for a moment, in which a full library must not be called empty.
+  const areActive = !!filters?.areActive;
+  const [areRowsFiltered, setAreRowsFiltered] = useState(areActive);
+  if (paged.isCurrent && areRowsFiltered !== areActive) setAreRowsFiltered(areActive);
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
 
@@ -50,7 +64,7 @@ const PagedList = <T extends { id: string }>(props: Props<T>) => {
       renderItem={({ item, index }) => {
         const title = titleAt(index);
         return (
-          <View className="p-1">
+          <View className="p-1" onFocus={restoreRowOrder}>
             {title !== undefined && (
               <AppText variant="title" className="pb-2 pt-2">
                 {title}
@@ -60,8 +74,11 @@ const PagedList = <T extends { id: string }>(props: Props<T>) => {
           </View>
         );
       }}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={
+        filters && areRowsFiltered ? <NoMatches onClear={filters.clear} /> : empty
+      }
       onStartReached={paged.loadEarlier}
+      onStartReachedThreshold={1}
       onEndReached={paged.loadLater}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: !growsUpward }}

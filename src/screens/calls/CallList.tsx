@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import CallCard from '@/components/cards/CallCard';
-import PagedList from '@/components/layout/PagedList';
+import PagedList, { type ListFilters } from '@/components/layout/PagedList';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { CallQuery, CallSummary } from '@/interfaces/queryInterfaces';
@@ -14,10 +14,11 @@ interface Props {
   query: CallQuery;
   listKey: string;
   empty: ReactElement;
+  filters?: ListFilters;
 }
 
 /** Calls under their days, or follow-ups under Overdue and Upcoming. */
-const CallList = ({ query, listKey, empty }: Props) => {
+const CallList = ({ query, listKey, empty, filters }: Props) => {
   const openRecord = useOpenRecord();
   const now = useNow();
   const paged = usePagedQuery(listCalls, query, { listKey });
@@ -40,6 +41,7 @@ const CallList = ({ query, listKey, empty }: Props) => {
         />
       )}
       empty={empty}
+      filters={filters}
     />
   );
 };

@@ -7,7 +7,6 @@ import Chip from '@/components/buttons/Chip';
 import ChipStrip from '@/components/buttons/ChipStrip';
 import IconButton from '@/components/buttons/IconButton';
 import EmptyState from '@/components/feedback/EmptyState';
-import NoMatches from '@/components/feedback/NoMatches';
 import HeaderButtons from '@/components/layout/HeaderButtons';
 import ListPage from '@/components/layout/ListPage';
 import { useArea } from '@/hooks/useArea';
@@ -58,26 +57,26 @@ const CallsScreen = () => {
           <SilentRemindersBanner />
         </View>
       )}
-      <CallList
-        query={{ text, area, followUpsOnly }}
-        listKey={JSON.stringify([text, choice, followUpsOnly])}
-        empty={
-          text.trim() || area || followUpsOnly ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon="phone-outline"
-              title={t('calls.empty')}
-              message={t('calls.emptyHint')}
-            />
-          )
-        }
-      />
       <IconButton
         look="floating"
         icon="dialpad"
         label={t('calls.dialer')}
         onPress={() => navigation.navigate('Dialer')}
+      />
+      <CallList
+        query={{ text, area, followUpsOnly }}
+        listKey={JSON.stringify([text, choice, followUpsOnly])}
+        filters={{
+          areActive: text.trim() !== '' || area !== undefined || followUpsOnly,
+          clear: clearFilters,
+        }}
+        empty={
+          <EmptyState
+            icon="phone-outline"
+            title={t('calls.empty')}
+            message={t('calls.emptyHint')}
+          />
+        }
       />
     </ListPage>
   );

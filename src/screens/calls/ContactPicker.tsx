@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import PinCard from '@/components/cards/PinCard';
 import EmptyState from '@/components/feedback/EmptyState';
-import NoMatches from '@/components/feedback/NoMatches';
 import ListPage from '@/components/layout/ListPage';
 import ModalSheet from '@/components/layout/ModalSheet';
 import PagedList from '@/components/layout/PagedList';
@@ -31,13 +30,8 @@ const ContactPicker = ({ onChoose, onClose }: Props) => {
         <PagedList
           paged={paged}
           renderRow={(contact) => <PinCard record={contact} onPress={() => choose(contact)} />}
-          empty={
-            text ? (
-              <NoMatches onClear={() => setText('')} />
-            ) : (
-              <EmptyState icon="account-multiple-outline" title={t('contacts.empty')} />
-            )
-          }
+          filters={{ areActive: text !== '', clear: () => setText('') }}
+          empty={<EmptyState icon="account-multiple-outline" title={t('contacts.empty')} />}
         />
       </ListPage>
     </ModalSheet>

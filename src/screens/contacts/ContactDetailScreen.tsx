@@ -1,9 +1,6 @@
-import { View } from 'react-native';
-
-import AppText from '@/components/base/AppText';
 import ButtonRow from '@/components/buttons/ButtonRow';
-import Emblem from '@/components/cards/Emblem';
 import NoteSection from '@/components/cards/NoteSection';
+import RecordHeading from '@/components/cards/RecordHeading';
 import Section from '@/components/cards/Section';
 import SectionRow from '@/components/cards/SectionRow';
 import Loaded from '@/components/feedback/Loaded';
@@ -15,7 +12,6 @@ import { useQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/interfaces/routeInterfaces';
 import { deleteContact, getContactSummary } from '@/services/contactService';
 import { t } from '@/translations/i18n';
-import { faceOf, labelsOf } from '@/utils/faces';
 
 import SilentRemindersBanner from '../calls/SilentRemindersBanner';
 import RecordActions from '../editor/RecordActions';
@@ -43,13 +39,7 @@ const ContactDetailScreen = ({ navigation, route }: ScreenProps<'ContactDetail'>
             deleteMessage={t('contacts.deleteMessage')}
             remove={() => deleteContact(id)}
           />
-          <View className="flex-row items-center gap-4">
-            <Emblem face={faceOf(contact)} size={88} />
-            <View className="flex-1">
-              <AppText variant="display">{contact.name}</AppText>
-              {contact.groupNames.length > 0 && <AppText>{labelsOf(contact)}</AppText>}
-            </View>
-          </View>
+          <RecordHeading record={contact} />
           <ButtonRow>
             <CallButtons contact={contact} />
             <DirectionsButton record={contact} />
@@ -75,8 +65,8 @@ const ContactDetailScreen = ({ navigation, route }: ScreenProps<'ContactDetail'>
               <SectionRow icon="map-marker-off-outline" label={t('location.none')} onPress={edit} />
             )}
           </Section>
-          <NoteSection title={t('contacts.notes')} note={contact.notes} />
           {contact.point && <LocationSection record={contact} point={contact.point} />}
+          <NoteSection title={t('contacts.notes')} note={contact.notes} />
           <RecentCalls contact={contact} />
         </ScrollPage>
       )}

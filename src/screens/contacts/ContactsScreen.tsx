@@ -6,7 +6,6 @@ import ChipStrip from '@/components/buttons/ChipStrip';
 import IconButton from '@/components/buttons/IconButton';
 import PinCard from '@/components/cards/PinCard';
 import EmptyState from '@/components/feedback/EmptyState';
-import NoMatches from '@/components/feedback/NoMatches';
 import HeaderButtons from '@/components/layout/HeaderButtons';
 import ListPage from '@/components/layout/ListPage';
 import PagedList from '@/components/layout/PagedList';
@@ -81,29 +80,26 @@ const ContactsScreen = () => {
           />
         ))}
       </ChipStrip>
+      <IconButton
+        look="floating"
+        icon="plus"
+        label={t('contacts.add')}
+        onPress={() => navigation.navigate('ContactEdit', {})}
+      />
       <PagedList
         paged={paged}
         sectionOf={isAlphabetical ? ({ letter }) => letter.toUpperCase() : undefined}
         renderRow={(contact) => (
           <PinCard record={contact} origin={origin} search={text} onPress={openRecord} />
         )}
+        filters={{ areActive: isFiltered, clear: clearFilters }}
         empty={
-          isFiltered ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon="account-multiple-outline"
-              title={t('contacts.empty')}
-              message={t('contacts.emptyHint')}
-            />
-          )
+          <EmptyState
+            icon="account-multiple-outline"
+            title={t('contacts.empty')}
+            message={t('contacts.emptyHint')}
+          />
         }
-      />
-      <IconButton
-        look="floating"
-        icon="plus"
-        label={t('contacts.add')}
-        onPress={() => navigation.navigate('ContactEdit', {})}
       />
       {isChoosingLetter && (
         <LetterDialog

@@ -50,7 +50,7 @@ const GroupsField = () => {
         placeholder={t('contacts.newGroup')}
         value={typed.value}
         onChangeText={typed.onChange}
-        onSubmitEditing={() => add.run()}
+        onEnter={add.run}
         accessory={<IconButton icon="plus" label={t('labels.addGroup')} onPress={add.run} />}
       />
     </Labelled>

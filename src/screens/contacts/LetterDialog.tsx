@@ -1,5 +1,6 @@
-import ActionButton from '@/components/buttons/ActionButton';
-import ButtonRow from '@/components/buttons/ButtonRow';
+import { Pressable, View } from 'react-native';
+
+import AppText from '@/components/base/AppText';
 import Dialog from '@/components/feedback/Dialog';
 import { useQuery } from '@/hooks/useQuery';
 import type { ContactQuery } from '@/interfaces/queryInterfaces';
@@ -17,20 +18,22 @@ const LetterDialog = ({ query, onJump, onClose }: Props) => {
   const letters = useQuery(listLetters, query).data ?? [];
   return (
     <Dialog title={t('contacts.jump')} onClose={onClose}>
-      <ButtonRow>
+      <View className="-m-0.5 flex-row flex-wrap">
         {letters.map(({ letter, offset }) => (
-          <ActionButton
-            key={letter}
-            className="min-w-12"
-            label={letter.toUpperCase()}
-            onPress={() => {
-              onJump(offset);
-              onClose();
-            }}
-          />
+          <View key={letter} className="w-1/5 p-0.5 sm:w-1/6">
+            <Pressable
+              role="button"
+              onPress={() => {
+                onJump(offset);
+                onClose();
+              }}
+              className="min-h-11 items-center justify-center rounded-xl bg-card active:opacity-50"
+            >
+              <AppText variant="strong">{letter.toUpperCase()}</AppText>
+            </Pressable>
+          </View>
         ))}
-      </ButtonRow>
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
+      </View>
     </Dialog>
   );
 };

@@ -35,6 +35,7 @@ const RoutePreviewScreen = ({ route: { params } }: ScreenProps<'RoutePreview'>) 
 
   const me = useLatest('once', locateMe);
   const from = pickedStart ?? me.data ?? null;
+  const needsStart = !from && me.isCurrent;
   const trip = JSON.stringify([from, to, mode]);
   const offline = useLatest(trip, isOffline);
   const search = useLatest(trip, async (signal) => from && findRoute(from, to, mode, signal));
@@ -55,7 +56,7 @@ const RoutePreviewScreen = ({ route: { params } }: ScreenProps<'RoutePreview'>) 
           {from ? (
             <RouteSummary from={from} to={to} route={route} />
           ) : (
-            <AppText>{t(me.isCurrent ? 'directions.needsStart' : 'directions.locating')}</AppText>
+            <AppText>{t(needsStart ? 'directions.needsStart' : 'directions.locating')}</AppText>
           )}
           {offline.data && !route && (
             <Banner icon="cloud-off-outline" message={t('directions.offline')} />
@@ -73,12 +74,13 @@ const RoutePreviewScreen = ({ route: { params } }: ScreenProps<'RoutePreview'>) 
           </ButtonRow>
           <ButtonRow>
             <ActionButton
+              isMain={needsStart}
               className="grow"
               label={t(from ? 'directions.changeStart' : 'directions.pickStart')}
               onPress={() => setIsPicking(true)}
             />
             <ActionButton
-              isMain
+              isMain={!needsStart}
               className="grow"
               icon="open-in-new"
               label={t('directions.openInMaps')}

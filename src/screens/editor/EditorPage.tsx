@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { ZodType } from 'zod';
 
 import ActionButton from '@/components/buttons/ActionButton';
 import Banner from '@/components/feedback/Banner';
+import { EnterContext } from '@/components/inputs/enterContext';
 import HeaderButtons from '@/components/layout/HeaderButtons';
 import KeyboardSafe from '@/components/layout/KeyboardSafe';
 import ScrollPage from '@/components/layout/ScrollPage';
@@ -43,7 +44,9 @@ const EditorPage = <Draft extends FieldValues, Saved>(props: Props<Draft, Saved>
   });
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaved.current || (await ask(DISCARD_QUESTION))) navigation.dispatch(data.action);
+    // A save under way cannot be discarded, and leaves the screen itself.
+    const mayLeave = isSaved.current || (!submit.isRunning && (await ask(DISCARD_QUESTION)));
+    if (mayLeave) navigation.dispatch(data.action);
   });
 
   useEffect(() => (isDirty ? appHost.warnBeforeClosing() : undefined), [isDirty]);
@@ -53,6 +56,7 @@ const EditorPage = <Draft extends FieldValues, Saved>(props: Props<Draft, Saved>
       <HeaderButtons>
         <ActionButton
           isMain
+          className="mr-2"
           label={t('common.save')}
           isBusy={submit.isRunning}
           onPress={submit.run}
@@ -64,7 +68,10 @@ const EditorPage = <Draft extends FieldValues, Saved>(props: Props<Draft, Saved>
             <Banner icon="alert-circle-outline" message={submit.problem} />
           </View>
         )}
-        <ScrollPage>{children}</ScrollPage>
+        {/* A phone's return key only puts its keyboard away. */}
+        <EnterContext value={Platform.select({ web: submit.run })}>
+          <ScrollPage>{children}</ScrollPage>
+        </EnterContext>
       </KeyboardSafe>
     </FormProvider>
   );

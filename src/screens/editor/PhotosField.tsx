@@ -43,7 +43,7 @@ const PhotosField = ({ limit }: { limit: number }) => {
           {photos.map((photo, index) => (
             <View
               key={'uri' in photo ? photo.uri : photo.name}
-              className="h-28 w-28 items-end overflow-hidden rounded-xl bg-card p-0.5"
+              className="aspect-square w-[31%] items-end overflow-hidden rounded-xl bg-card p-0.5"
             >
               <Photo
                 photo={photo}

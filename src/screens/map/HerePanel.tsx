@@ -4,7 +4,6 @@ import Chip from '@/components/buttons/Chip';
 import ChipStrip from '@/components/buttons/ChipStrip';
 import PinCard from '@/components/cards/PinCard';
 import EmptyState from '@/components/feedback/EmptyState';
-import NoMatches from '@/components/feedback/NoMatches';
 import PagedList from '@/components/layout/PagedList';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -90,16 +89,13 @@ const HerePanel = ({ scope }: { scope: HereScope }) => {
             onPress={openRecord}
           />
         )}
+        filters={{ areActive: !showsEveryPin(filter), clear: () => setPinFilter(EVERY_PIN) }}
         empty={
-          showsEveryPin(filter) ? (
-            <EmptyState
-              icon="map-search-outline"
-              title={t('here.nothing')}
-              message={t('here.nothingHint')}
-            />
-          ) : (
-            <NoMatches onClear={() => setPinFilter(EVERY_PIN)} />
-          )
+          <EmptyState
+            icon="map-search-outline"
+            title={t('here.nothing')}
+            message={t('here.nothingHint')}
+          />
         }
       />
     </>

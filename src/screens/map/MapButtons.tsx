@@ -47,7 +47,7 @@ const MapButtons = () => {
       choices: MAP_STYLES.map((value) => ({
         value,
         label: t(`map.styles.${value}`),
-        isMain: value === mapStyle,
+        isSelected: value === mapStyle,
       })),
     });
     if (chosen) changeSettings({ mapStyle: chosen });

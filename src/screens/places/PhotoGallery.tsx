@@ -25,7 +25,7 @@ const PhotoGallery = ({ names }: { names: string[] }) => {
             role="button"
             aria-label={labelOf(index)}
             onPress={() => setShown(index)}
-            className="h-28 w-28 overflow-hidden rounded-xl bg-card active:opacity-50"
+            className="aspect-square w-[31%] overflow-hidden rounded-xl bg-card active:opacity-50"
           >
             <Photo photo={{ name }} />
           </Pressable>

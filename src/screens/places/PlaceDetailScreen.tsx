@@ -1,8 +1,5 @@
-import { View } from 'react-native';
-
-import AppText from '@/components/base/AppText';
-import Emblem from '@/components/cards/Emblem';
 import NoteSection from '@/components/cards/NoteSection';
+import RecordHeading from '@/components/cards/RecordHeading';
 import Section from '@/components/cards/Section';
 import SectionRow from '@/components/cards/SectionRow';
 import Stars from '@/components/cards/Stars';
@@ -14,7 +11,6 @@ import { deletePlace, getPlaceSummary } from '@/services/placeService';
 import { useNow } from '@/stores/clockStore';
 import { t } from '@/translations/i18n';
 import { formatDay } from '@/utils/dates';
-import { faceOf } from '@/utils/faces';
 
 import RecordActions from '../editor/RecordActions';
 import DirectionsButton from '../location/DirectionsButton';
@@ -34,20 +30,13 @@ const PlaceDetailScreen = ({ navigation, route }: ScreenProps<'PlaceDetail'>) =>
             deleteMessage={t('places.deleteMessage')}
             remove={() => deletePlace(id)}
           />
-          <View className="flex-row items-center gap-4">
-            <Emblem face={faceOf(place)} size={72} />
-            <View className="flex-1 items-start">
-              <AppText variant="display" className="max-w-full">
-                {place.name}
-              </AppText>
-              <AppText>{place.categoryName}</AppText>
-              <Stars rating={place.rating} size={20} />
-            </View>
-          </View>
+          <RecordHeading record={place}>
+            <Stars rating={place.rating} size={20} />
+          </RecordHeading>
           <DirectionsButton isMain record={place} />
+          <LocationSection record={place} point={place.point} />
           <NoteSection title={t('common.note')} note={place.note} />
           {place.photoUris.length > 0 && <PhotoGallery names={place.photoUris} />}
-          <LocationSection record={place} point={place.point} />
           <Section>
             {place.visitedAt && (
               <SectionRow

@@ -23,6 +23,9 @@ interface Props {
   onChange(filters: PlaceFilters): void;
 }
 
+const describeMinimum = (count: number): string =>
+  t(count < MAX_RATING ? 'places.atLeast' : 'places.stars', { count });
+
 const PlaceFilterChips = ({ filters, categories, hasOrigin, onChange }: Props) => {
   const { categoryIds, minRating, sort } = filters;
 
@@ -32,7 +35,7 @@ const PlaceFilterChips = ({ filters, categories, hasOrigin, onChange }: Props) =
       choices: SORTS.map((value) => ({
         value,
         label: t(`places.sorts.${value}`),
-        isMain: value === sort,
+        isSelected: value === sort,
         disabled: value === 'distance' && !hasOrigin,
       })),
     });
@@ -44,8 +47,8 @@ const PlaceFilterChips = ({ filters, categories, hasOrigin, onChange }: Props) =
       title: t('places.minRating'),
       choices: Array.from({ length: MAX_RATING + 1 }, (_, count) => ({
         value: count,
-        label: count ? t('places.atLeast', { count }) : t('places.anyRating'),
-        isMain: count === minRating,
+        label: count ? describeMinimum(count) : t('places.anyRating'),
+        isSelected: count === minRating,
       })),
     });
     if (chosen !== undefined) onChange({ ...filters, minRating: chosen });
@@ -58,7 +61,7 @@ const PlaceFilterChips = ({ filters, categories, hasOrigin, onChange }: Props) =
       <Chip
         opensMenu
         icon="star-outline"
-        label={minRating ? t('places.atLeast', { count: minRating }) : t('places.rating')}
+        label={minRating ? describeMinimum(minRating) : t('places.rating')}
         isSelected={minRating > 0}
         onPress={chooseRating}
       />

@@ -6,7 +6,6 @@ import ActionButton from '@/components/buttons/ActionButton';
 import IconButton from '@/components/buttons/IconButton';
 import PinCard from '@/components/cards/PinCard';
 import EmptyState from '@/components/feedback/EmptyState';
-import NoMatches from '@/components/feedback/NoMatches';
 import HeaderButtons from '@/components/layout/HeaderButtons';
 import ListPage from '@/components/layout/ListPage';
 import PagedList from '@/components/layout/PagedList';
@@ -79,34 +78,31 @@ const PlacesScreen = () => {
         hasOrigin={origin !== null}
         onChange={setChosen}
       />
+      <IconButton
+        look="floating"
+        icon="plus"
+        label={t('places.add')}
+        onPress={() => navigation.navigate('PlaceEdit', {})}
+      />
       <PagedList
         paged={paged}
         columns={isGrid ? gridColumns : 1}
         renderRow={(place) => (
           <Row record={place} origin={origin} search={text} onPress={openRecord} />
         )}
+        filters={{ areActive: isFiltered, clear: clearFilters }}
         empty={
-          isFiltered ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon="map-marker-star-outline"
-              title={t('places.empty')}
-              message={t('places.emptyHint')}
-            >
-              <ActionButton
-                label={t('places.goToMap')}
-                onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
-              />
-            </EmptyState>
-          )
+          <EmptyState
+            icon="map-marker-star-outline"
+            title={t('places.empty')}
+            message={t('places.emptyHint')}
+          >
+            <ActionButton
+              label={t('places.goToMap')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+            />
+          </EmptyState>
         }
-      />
-      <IconButton
-        look="floating"
-        icon="plus"
-        label={t('places.add')}
-        onPress={() => navigation.navigate('PlaceEdit', {})}
       />
     </ListPage>
   );

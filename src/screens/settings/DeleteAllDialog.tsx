@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import AppText from '@/components/base/AppText';
-import ActionButton from '@/components/buttons/ActionButton';
 import Dialog from '@/components/feedback/Dialog';
 import Labelled from '@/components/inputs/Labelled';
 import TextBox from '@/components/inputs/TextBox';
@@ -24,26 +23,30 @@ const DeleteAllDialog = ({ onClose }: { onClose(): void }) => {
     (error) => setProblem(describeError(error)),
   );
 
+  const isConfirmed = typed.trim() === t('settings.deleteAllWord');
+
   return (
-    <Dialog title={t('settings.deleteAll')} onClose={onClose}>
+    <Dialog
+      title={t('settings.deleteAll')}
+      onClose={onClose}
+      action={{
+        label: t('common.delete'),
+        disabled: !isConfirmed,
+        isBusy: deletion.isRunning,
+        onPress: deletion.run,
+      }}
+    >
       <AppText>{t('settings.deleteAllMessage')}</AppText>
       <Labelled label={t('settings.deleteAllField')} error={problem}>
         <TextBox
           label={t('settings.deleteAllField')}
           value={typed}
           onChangeText={setTyped}
+          onEnter={() => isConfirmed && deletion.run()}
           autoCapitalize="characters"
           autoCorrect={false}
         />
       </Labelled>
-      <ActionButton
-        isMain
-        label={t('common.delete')}
-        disabled={typed.trim() !== t('settings.deleteAllWord')}
-        isBusy={deletion.isRunning}
-        onPress={deletion.run}
-      />
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 };

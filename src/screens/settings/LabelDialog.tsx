@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import ActionButton from '@/components/buttons/ActionButton';
 import ButtonRow from '@/components/buttons/ButtonRow';
 import Chip, { type ChipProps } from '@/components/buttons/Chip';
 import Dialog from '@/components/feedback/Dialog';
@@ -37,13 +36,17 @@ const LabelDialog = <Look extends string>({
   );
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      action={{ label: t('common.save'), onPress: submit.run }}
+    >
       <Labelled label={t('common.name')} error={problem}>
         <TextBox
           label={t('common.name')}
           value={name}
           onChangeText={setName}
-          onSubmitEditing={() => submit.run()}
+          onEnter={submit.run}
         />
       </Labelled>
       <Labelled label={lookLabel}>
@@ -58,8 +61,6 @@ const LabelDialog = <Look extends string>({
           ))}
         </ButtonRow>
       </Labelled>
-      <ActionButton isMain label={t('common.save')} onPress={submit.run} />
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 };

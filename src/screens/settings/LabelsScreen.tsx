@@ -53,7 +53,7 @@ const LabelsScreen = () => {
     <ScrollPage>
       <Section title={t('labels.groups')}>
         {groups.map((row) => (
-          <SectionRow key={row.id} icon="circle" iconColor={row.color} label={row.name}>
+          <SectionRow key={row.id} color={row.color} label={row.name}>
             {buttons(
               row.name,
               () => setGroup(row),

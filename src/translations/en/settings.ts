@@ -32,7 +32,7 @@ export default {
     deleteTitle: 'Delete {{name}}?',
     deleteGroupMessage: 'Its contacts stay, without this group.',
     deleteCategoryMessage: 'No place is in this category.',
-    heir_one: 'Where should its {{count}} place go?',
+    heir_one: 'Where should its one place go?',
     heir_other: 'Where should its {{count}} places go?',
     lastCategory: 'The last category cannot be deleted.',
     categoryInUse: 'Move this category’s places to another one first.',
