@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { EMPTY_APP, SAMPLE_APP } from './e2e/servers.mjs';
+import { EMPTY_APP, SAMPLE_APP, LARGE_APP } from './e2e/servers.mjs';
 import { launchOptions } from './scripts/chromium.mjs';
 
 export default defineConfig({
@@ -16,7 +16,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions,
   },
-  webServer: [EMPTY_APP, SAMPLE_APP].map(({ folder, port }) => ({
+  webServer: [EMPTY_APP, SAMPLE_APP, LARGE_APP].map(({ folder, port }) => ({
     command: `node scripts/serve.mjs ${folder} ${port}`,
     port,
   })),

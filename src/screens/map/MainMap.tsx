@@ -25,12 +25,15 @@ const MainMap = ({ hasSheet }: { hasSheet: boolean }) => {
   const [initialCamera] = useState(camera);
   const { data: markers, error } = useQuery(listMarkers, { camera, size }, filter);
 
+  // The map's heavy layers would keep the first pins waiting, so it starts once they are here.
+  const isReady = markers !== undefined || error !== undefined;
+
   // A hidden map has no size to move in, so a destination waits until the map is in sight.
   useEffect(() => {
-    if (!destination || !isFocused) return;
+    if (!destination || !isFocused || !isReady) return;
     map.current?.setCamera(destination, GLIDE_MS);
     useMapStore.setState({ destination: null });
-  }, [destination, isFocused]);
+  }, [destination, isFocused, isReady]);
 
   useEffect(() => {
     if (error !== undefined) showFailure(error);
@@ -48,6 +51,7 @@ const MainMap = ({ hasSheet }: { hasSheet: boolean }) => {
     else openCluster(marker);
   };
 
+  if (!isReady) return null;
   return (
     <StyledMap
       ref={map}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,8 +25,14 @@ const MapScreen = () => {
   const endSearch = (): void => setSearch('');
   useBackToClose(isSearching ? endSearch : null);
 
+  // onLayout comes a frame later, after the first queries would have asked about the wrong view.
+  const screen = useRef<View>(null);
+  useLayoutEffect(() => {
+    if (screen.current) setMapSize(screen.current.getBoundingClientRect());
+  }, []);
+
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}>
+    <View ref={screen} className="flex-1" onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}>
       {/* The controls come before the map, so that keyboard and screen reader reach them first. */}
       <View
         className={`absolute inset-x-0 top-0 z-10 ${isSearching ? 'bottom-0 bg-page' : ''}`}

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import AppText from '@/components/base/AppText';
 import Icon from '@/components/base/Icon';
+import Chip from '@/components/buttons/Chip';
 import { useQuery } from '@/hooks/useQuery';
 import { countOffMap } from '@/services/mapService';
 import { openPanel, useMapStore } from '@/stores/mapStore';
@@ -20,34 +21,27 @@ const SummaryBar = () => {
 
   return (
     <SheetGrip onPullUp={openHere}>
-      <View className="flex-row items-center gap-2 pr-4">
-        <Pressable role="button" onPress={openHere} className="flex-1 py-3 pl-4 active:opacity-50">
-          <View className="flex-row items-center gap-1">
-            <AppText variant="title" role="none">
-              {t('here.title')}
-            </AppText>
-            <Icon name="chevron-up" size={24} />
-          </View>
-          <AppText variant="detail" className="min-h-5">
-            {counts}
+      <Pressable
+        role="button"
+        onPress={openHere}
+        className="gap-1.5 px-4 pb-2 pt-4 active:opacity-50"
+      >
+        <View className="flex-row items-center gap-1">
+          <AppText variant="title" role="none">
+            {t('here.title')}
           </AppText>
-        </Pressable>
-        {offMap > 0 && (
-          <Pressable
-            role="button"
+          <Icon name="chevron-up" size={24} />
+        </View>
+        <AppText className="min-h-6">{counts}</AppText>
+      </Pressable>
+      {offMap > 0 && (
+        <View className="absolute right-4 top-2 max-w-[60%]">
+          <Chip
+            label={t('map.offMap', { count: offMap })}
             onPress={() => openPanel({ kind: 'offMap' })}
-            className="min-h-11 w-24 justify-center rounded-xl bg-card px-2 py-1 active:opacity-50"
-          >
-            <AppText
-              variant="strong"
-              className="text-center"
-              style={{ fontSize: 13, lineHeight: 16 }}
-            >
-              {t('map.offMap', { count: offMap })}
-            </AppText>
-          </Pressable>
-        )}
-      </View>
+          />
+        </View>
+      )}
     </SheetGrip>
   );
 };
