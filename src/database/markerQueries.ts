@@ -62,7 +62,7 @@ export const queryMarkers = async (
   });
 };
 
-/** The box around every pin, across 180° where that is narrower. Null with no pins. */
+/** The box around every pin, across 180° where that is much narrower. Null with no pins. */
 export const queryPinBounds = async (db: Db, filter: PinFilter): Promise<WorldBox | null> => {
   const { contacts, places } = pinConditions(filter);
   const half = WORLD_SIZE / 2;
@@ -79,7 +79,8 @@ export const queryPinBounds = async (db: Db, filter: PinFilter): Promise<WorldBo
   const { lastWestern, firstEastern, ...box } = row;
   if (lastWestern === null || firstEastern === null) return box;
   const across = { ...box, minX: firstEastern, maxX: lastWestern + WORLD_SIZE };
-  return across.maxX - across.minX < box.maxX - box.minX ? across : box;
+  // With pins all round the world it is a near tie, and a seam at 0° would cut through Europe.
+  return across.maxX - across.minX < box.maxX - box.minX - WORLD_SIZE / 16 ? across : box;
 };
 
 export const countUnlocated = (db: Db, filter: PinFilter): Promise<number> =>
