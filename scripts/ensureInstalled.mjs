@@ -1,13 +1,16 @@
-// Runs `npm ci` in a package folder (default: the project) when its lock file has changed.
+// Runs `npm ci` in a package folder (default: the project) if its lock file or patches changed.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 const folder = process.argv[2] ?? '.';
 const stamp = resolve(folder, 'node_modules/.installed-lock');
-const lock = createHash('sha256')
-  .update(readFileSync(resolve(folder, 'package-lock.json')))
+const patches = existsSync(resolve(folder, 'patches'))
+  ? readdirSync(resolve(folder, 'patches'))
+  : [];
+const lock = ['package-lock.json', ...patches.map((name) => `patches/${name}`)]
+  .reduce((hash, file) => hash.update(readFileSync(resolve(folder, file))), createHash('sha256'))
   .digest('hex');
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {
