@@ -49,7 +49,7 @@ const inCategories = (categoryIds: Sql): Sql =>
 
 export const FEW_CONTACTS = 1000;
 
-/** The calls of few contacts are listed at once. With many, asking call by call fills a page sooner. */
+/** Few contacts' calls are listed at once. With many, asking call by call fills a page sooner. */
 const withContacts = (condition: Sql): Sql => {
   const found = sql`FROM contacts WHERE ${condition}`;
   return sql`iif((SELECT 1 ${found} LIMIT 1 OFFSET ${FEW_CONTACTS}),

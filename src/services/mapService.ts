@@ -13,6 +13,7 @@ export const summarizeNearby = reader(countNearby);
 export const listNearby = reader(queryNearby);
 export const getPin = reader((db, { kind, id }: PinTarget) => findSummary(db, kind, id));
 
+// The last answer says nothing about records that have changed since.
 let search = createSearch();
 recordsRevision.subscribe(() => (search = createSearch()));
 
