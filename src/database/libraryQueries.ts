@@ -8,6 +8,7 @@ import { count, type Db } from './db';
 import { storeCategories, storeGroups } from './labelQueries';
 import { storePlaces } from './placeQueries';
 import type { Region } from './rows';
+import { MIGRATIONS } from './schema';
 
 export const storeRecords = async (db: Db, records: Records, region: Region): Promise<void> => {
   await storeGroups(db, records.groups);
@@ -37,14 +38,13 @@ export const queryPhotoNames = async (db: Db): Promise<string[]> => {
   return rows.map(({ name }) => name);
 };
 
-/** The other tables follow by their foreign keys. */
-export const removeEverything = (db: Db): Promise<void> =>
-  db.exec(`
-    DELETE FROM calls;
-    DELETE FROM contacts;
-    DELETE FROM places;
-    DELETE FROM groups;
-    DELETE FROM categories;`);
+/** Makes every table anew, children first, which spares SQLite a visit to each row. */
+export const removeEverything = async (db: Db): Promise<void> => {
+  const tables = await db.all<{ name: string }>(
+    sql`SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY rowid DESC`,
+  );
+  await db.exec([...tables.map(({ name }) => `DROP TABLE ${name};`), ...MIGRATIONS].join(''));
+};
 
 /** Rewrites the file with nothing but its live rows. */
 export const compact = (db: Db): Promise<void> => db.exec('VACUUM');
