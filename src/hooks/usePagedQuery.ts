@@ -53,9 +53,15 @@ export const usePagedQuery = <Query, T>(
         pages.set(index, pageRows);
         rows.push(...pageRows);
       }
-      return { listKey, startAt, rows, hasLater: pages.get(last)?.length === PAGE_SIZE };
+      const hasLater = pages.get(last)?.length === PAGE_SIZE;
+      return { listKey, startAt, first, last, rows, hasLater };
     },
   );
+
+  // A list reports each end once, so a report that comes during a read must still count.
+  const shown = data?.listKey === listKey ? data : undefined;
+  const grow = (end: { first: number } | { last: number }): void =>
+    setGrown((current) => ({ ...current, ...end }));
 
   return {
     rows: data?.rows,
@@ -64,10 +70,10 @@ export const usePagedQuery = <Query, T>(
     error,
     isCurrent,
     loadEarlier() {
-      if (isCurrent && startAt + first * PAGE_SIZE > 0) setGrown({ ...grown, first: first - 1 });
+      if (shown && startAt + shown.first * PAGE_SIZE > 0) grow({ first: shown.first - 1 });
     },
     loadLater() {
-      if (isCurrent && data?.hasLater) setGrown({ ...grown, last: last + 1 });
+      if (shown?.hasLater) grow({ last: shown.last + 1 });
     },
   };
 };

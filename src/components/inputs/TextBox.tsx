@@ -16,6 +16,9 @@ export interface TextBoxProps extends TextInputProps {
   onEnter?(): void;
 }
 
+// Tailwind's reset greys an empty field, caret and all.
+const IN_BROWSER = 'web:text-ellipsis web:outline-none web:placeholder-shown:text-ink';
+
 const TextBox = ({ label, icon, accessory, onEnter, className = '', ...props }: TextBoxProps) => {
   const { palette, scheme } = useTheme();
   return (
@@ -25,7 +28,7 @@ const TextBox = ({ label, icon, accessory, onEnter, className = '', ...props }: 
         placeholderTextColor={palette.muted}
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent web:text-ellipsis web:outline-none ${
+        className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent ${IN_BROWSER} ${
           props.multiline ? 'min-h-28' : 'min-h-12'
         } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'} ${className}`}
         {...(onEnter && { onSubmitEditing: () => onEnter(), blurOnSubmit: false })}
