@@ -10,6 +10,7 @@ import {
 import { findSummary } from '@/database/summaries';
 import { deviceRegion, newId } from '@/device/system';
 import type { Contact } from '@/interfaces/recordInterfaces';
+import { cleanPhone } from '@/utils/phones';
 
 import { track } from './analyticsService';
 import { contactForm, type ContactDraft } from './forms/contactForm';
@@ -26,7 +27,7 @@ export const listContacts = reader(queryContacts);
 export const listLetters = reader(queryLetters);
 
 export const findOwners = reader((db, number: string) =>
-  contactsWithNumber(db, number, deviceRegion()),
+  contactsWithNumber(db, cleanPhone(number), deviceRegion()),
 );
 
 const photosOf = (contact: Contact | null): string[] =>
