@@ -7,7 +7,7 @@ import { phase, relaunch, sheetWith, stayAway, wait } from '../../test/phone/cal
 import { fromNow, HOUR, MINUTE, SECOND } from '../../test/phone/clock';
 import { disk } from '../../test/phone/disk';
 import { links } from '../../test/phone/linking';
-import { restoreSnapshot, takeSnapshot } from '../../test/phone/snapshot';
+import { restoreSnapshot, snapshotEachStep, takeSnapshot } from '../../test/phone/snapshot';
 import { addCall, addContact } from '../../test/records';
 import { readRecords } from '../../test/storedLibrary';
 import { listCalls } from './callService';
@@ -129,6 +129,16 @@ test('a draft outlasts a kill and a glance at another app, though leaving was ne
   await stayAway(SECOND);
   await relaunch();
   expect([phase(), pending().draft.note]).toEqual(['logging', 'Half a no']);
+});
+
+test('a burst of typing is stored in one write', async () => {
+  await call();
+  const type = (notes) =>
+    snapshotEachStep(() => Promise.all(notes.map((note) => keepDraft(sheetWith({ note })))));
+  const oneWrite = await type(['A']);
+  expect(await type(['B', 'C', 'D'])).toHaveLength(oneWrite.length);
+  await relaunch();
+  expect(pending().draft.note).toBe('D');
 });
 
 test("the sheet has the contact's previous note", async () => {

@@ -43,6 +43,7 @@ export const dialState = createStore<DialState>(() => ({ pending: null, discarde
 // Every step takes its turn, so that events act in the order in which they happened.
 const enqueue = createQueue();
 let waitTimer: ReturnType<typeof setTimeout> | undefined;
+let newestDraft: CallDraft | undefined;
 
 const loadPending = (): Promise<PendingCall | null> =>
   withDatabase(async (db) => {
@@ -115,11 +116,16 @@ export const dial = (typedNumber: string, contactId: string | null): Promise<voi
     track('call_dialed');
   });
 
-export const keepDraft = (draft: CallDraft): Promise<void> =>
-  withPending(async (pending) => {
+/** Typing outruns the disk, so a draft that was overtaken while it waited is skipped. */
+export const keepDraft = (draft: CallDraft): Promise<void> => {
+  newestDraft = draft;
+  const stopWarning = appHost.warnBeforeClosing();
+  return withPending(async (pending) => {
+    if (draft !== newestDraft) return;
     dialState.setState({ pending: { ...pending, draft } });
-    await withTransaction((db) => storeCallDraft(db, pending.entry.id, JSON.stringify(draft)));
-  });
+    await withDatabase((db) => storeCallDraft(db, pending.entry.id, JSON.stringify(draft)));
+  }).finally(stopWarning);
+};
 
 const settle = (step: (id: string) => Promise<unknown>): Promise<void> =>
   withPending(async ({ entry }) => {
