@@ -1,3 +1,5 @@
+import { t } from '@/translations/i18n';
+
 import { toPlainFigures } from './digits';
 
 export const MAX_DURATION_SEC = 24 * 60 * 60;
@@ -21,8 +23,23 @@ export const parseDuration = (text: string): number | null => {
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+const split = (total: number): Record<'hours' | 'minutes' | 'seconds', number> => ({
+  hours: Math.floor(total / 3600),
+  minutes: Math.floor(total / 60) % 60,
+  seconds: total % 60,
+});
+
+/** "4m 30s", which cannot be taken for a time of day. */
+export const describeDuration = (total: number): string => {
+  const amounts = split(total);
+  const units = (['hours', 'minutes', 'seconds'] as const).filter((unit) => amounts[unit]);
+  return (units.length ? units : (['seconds'] as const))
+    .map((unit) => t(`calls.durationUnits.${unit}`, { amount: amounts[unit] }))
+    .join(' ');
+};
+
 /** "4:30" or "1:04:30", which `parseDuration` reads back. */
-export const formatDuration = (seconds: number): string => {
-  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+export const formatDuration = (total: number): string => {
+  const { hours, minutes, seconds } = split(total);
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
 };

@@ -1,7 +1,7 @@
 import type { CallSummary } from '@/interfaces/queryInterfaces';
 import type { CallDirection, CallEntry } from '@/interfaces/recordInterfaces';
 import { t } from '@/translations/i18n';
-import { formatDuration } from '@/utils/duration';
+import { describeDuration } from '@/utils/duration';
 import { joinDetails } from '@/utils/text';
 
 import type { IconName } from '../base/Icon';
@@ -15,10 +15,10 @@ export const DIRECTION_ICONS: Record<CallDirection, IconName> = {
 export const callerOf = (call: CallSummary): string =>
   call.contactName ?? (call.number || t('calls.unknownNumber'));
 
-/** "Outgoing · 4:30 · Answered" */
+/** "Outgoing · 4m 30s · Answered" */
 export const describeCall = ({ direction, durationSec, outcome }: CallEntry): string =>
   joinDetails(
     t(`calls.directions.${direction}`),
-    direction !== 'missed' && formatDuration(durationSec),
+    direction !== 'missed' && describeDuration(durationSec),
     outcome && t(`calls.outcomes.${outcome}`),
   );

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { SyntheticEvent } from 'react';
+import { useEffect, useRef, type SyntheticEvent } from 'react';
 
 import type { DateInputProps } from './dateInputInterfaces';
 
@@ -8,6 +8,12 @@ const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helv
 
 const DateInput = ({ label, mode, value, onChange }: DateInputProps) => {
   const shown = value && mode === 'datetime' ? format(value, "yyyy-MM-dd'T'HH:mm") : (value ?? '');
+  const element = useRef<HTMLInputElement>(null);
+
+  // To React a half-typed date is empty already, so it would leave that on screen.
+  useEffect(() => {
+    if (value === null && element.current) element.current.value = '';
+  }, [value]);
 
   const read = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void => {
     if (!input.value) onChange(input.validity.badInput ? '' : null);
@@ -18,6 +24,7 @@ const DateInput = ({ label, mode, value, onChange }: DateInputProps) => {
 
   return (
     <input
+      ref={element}
       aria-label={label}
       type={mode === 'date' ? 'date' : 'datetime-local'}
       max={mode === 'date' ? '9999-12-31' : '9999-12-31T23:59'}

@@ -37,9 +37,9 @@ const CallEditScreen = ({ navigation, route: { params } }: ScreenProps<'CallEdit
         onSaved={() => navigation.goBack()}
       >
         <CallerField />
-        <CallNoteFields />
         <FormChips name="direction" label={t('calls.direction')} options={DIRECTIONS} />
         <FormDate name="startedAt" mode="datetime" label={t('calls.when')} />
+        <CallNoteFields />
       </EditorPage>
     )}
   </Loaded>

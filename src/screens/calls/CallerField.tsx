@@ -17,14 +17,23 @@ import ContactPicker from './ContactPicker';
 
 /** Who a call was with: a contact, a number, or both. */
 const CallerField = () => {
-  const { setValue } = useFormContext<CallDraft>();
+  const { getValues, setValue } = useFormContext<CallDraft>();
   const { field } = useController<CallDraft, 'contactId'>({ name: 'contactId' });
   const contact = useQuery(getContactSummary, field.value).data;
   const [isPicking, setIsPicking] = useState(false);
+  const [removedPhones, setRemovedPhones] = useState<string[]>([]);
 
-  const choose = ({ id, phones: [phone] }: ContactSummary): void => {
+  const choose = ({ id }: ContactSummary, phone: string): void => {
     field.onChange(id);
-    if (phone) setValue('number', phone, { shouldDirty: true, shouldValidate: true });
+    // A number that was typed or dialled stays; one that came with the wrong contact goes.
+    const number = getValues('number');
+    if (!number.trim() || removedPhones.includes(number))
+      setValue('number', phone, { shouldDirty: true, shouldValidate: true });
+  };
+
+  const remove = ({ phones }: ContactSummary): void => {
+    setRemovedPhones(phones);
+    field.onChange(null);
   };
 
   return (
@@ -32,11 +41,7 @@ const CallerField = () => {
       {contact ? (
         <Section>
           <SectionRow icon="account-outline" label={contact.name}>
-            <IconButton
-              icon="close"
-              label={t('calls.unlink')}
-              onPress={() => field.onChange(null)}
-            />
+            <IconButton icon="close" label={t('calls.unlink')} onPress={() => remove(contact)} />
           </SectionRow>
         </Section>
       ) : (

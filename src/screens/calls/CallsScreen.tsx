@@ -53,7 +53,7 @@ const CallsScreen = () => {
         />
       </ChipStrip>
       {!!upcoming && (
-        <View className="px-4">
+        <View className="px-4 pt-1">
           <SilentRemindersBanner />
         </View>
       )}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import PinCard from '@/components/cards/PinCard';
 import EmptyState from '@/components/feedback/EmptyState';
 import ListPage from '@/components/layout/ListPage';
 import ModalSheet from '@/components/layout/ModalSheet';
@@ -10,8 +9,10 @@ import type { ContactSummary } from '@/interfaces/queryInterfaces';
 import { listContacts } from '@/services/contactService';
 import { t } from '@/translations/i18n';
 
+import PhoneCards from './PhoneCards';
+
 interface Props {
-  onChoose(contact: ContactSummary): void;
+  onChoose(contact: ContactSummary, phone: string): void;
   onClose(): void;
 }
 
@@ -19,9 +20,9 @@ const ContactPicker = ({ onChoose, onClose }: Props) => {
   const [text, setText] = useState('');
   const paged = usePagedQuery(listContacts, { text }, { listKey: text });
 
-  const choose = (contact: ContactSummary): void => {
+  const choose = (contact: ContactSummary, phone: string): void => {
     onClose();
-    onChoose(contact);
+    onChoose(contact, phone);
   };
 
   return (
@@ -29,7 +30,7 @@ const ContactPicker = ({ onChoose, onClose }: Props) => {
       <ListPage text={text} onChangeText={setText} placeholder={t('contacts.searchHint')}>
         <PagedList
           paged={paged}
-          renderRow={(contact) => <PinCard record={contact} onPress={() => choose(contact)} />}
+          renderRow={(contact) => <PhoneCards contact={contact} onChoose={choose} />}
           filters={{ areActive: text !== '', clear: () => setText('') }}
           empty={<EmptyState icon="account-multiple-outline" title={t('contacts.empty')} />}
         />

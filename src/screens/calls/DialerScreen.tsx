@@ -1,29 +1,39 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import AppText from '@/components/base/AppText';
 import ActionButton from '@/components/buttons/ActionButton';
 import IconButton from '@/components/buttons/IconButton';
 import Labelled from '@/components/inputs/Labelled';
 import TextBox from '@/components/inputs/TextBox';
+import HeaderButtons from '@/components/layout/HeaderButtons';
 import ScrollPage from '@/components/layout/ScrollPage';
 import { useDial } from '@/hooks/useDial';
 import { useQuery } from '@/hooks/useQuery';
 import type { ContactSummary } from '@/interfaces/queryInterfaces';
+import type { ScreenProps } from '@/interfaces/routeInterfaces';
 import { findOwners } from '@/services/contactService';
+import { dialState } from '@/services/dialService';
 import { t } from '@/translations/i18n';
 import { describeError } from '@/utils/errors';
 
 import ContactPicker from './ContactPicker';
 import Keypad from './Keypad';
 
-const DialerScreen = () => {
+const DialerScreen = ({ navigation }: ScreenProps<'Dialer'>) => {
   const [number, setNumber] = useState('');
   const [chosen, setChosen] = useState<ContactSummary | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
   const owners = useQuery(findOwners, number).data ?? [];
   const dial = useDial((error) => setProblem(describeError(error)));
+  const isCallMade = useStore(dialState, ({ pending }) => !!pending?.times.leftAt);
+
+  // The call's sheet then opens over the log, where its entry appears.
+  useEffect(() => {
+    if (isCallMade) navigation.goBack();
+  }, [isCallMade, navigation]);
 
   const type = (text: string): void => {
     setNumber(text);
@@ -31,23 +41,30 @@ const DialerScreen = () => {
     setProblem(null);
   };
 
-  const choose = (contact: ContactSummary): void => {
-    type(contact.phones[0] ?? '');
-    if (contact.phones.length) setChosen(contact);
-    else setProblem(t('calls.noPhone', { name: contact.name }));
+  const choose = (contact: ContactSummary, phone: string): void => {
+    type(phone);
+    if (phone) setChosen(contact);
+    else setProblem(t('calls.hasNoPhone', { name: contact.name }));
   };
 
-  const call = (): void => dial.run(chosen?.phones ?? [number], chosen?.id ?? null);
+  const call = (): void => dial.run([number], chosen?.id ?? null);
 
   return (
     <ScrollPage>
+      <HeaderButtons>
+        <ActionButton
+          className="mr-2"
+          label={t('calls.chooseContact')}
+          onPress={() => setIsPicking(true)}
+        />
+      </HeaderButtons>
       <View className="w-full max-w-sm gap-3 self-center">
         <Labelled label={t('contacts.phone')} error={problem}>
           <TextBox
             label={t('contacts.phone')}
             value={number}
             onChangeText={type}
-            onSubmitEditing={call}
+            onEnter={call}
             keyboardType="phone-pad"
             showSoftInputOnFocus={false}
             style={{ fontSize: 22 }}
@@ -63,19 +80,16 @@ const DialerScreen = () => {
         <AppText numberOfLines={1} className="min-h-6 text-center">
           {chosen?.name ?? owners.map(({ name }) => name).join(', ')}
         </AppText>
-        <Keypad onKey={(key) => type(number + key)} />
-        <ActionButton
-          isMain
-          icon="phone"
-          label={t('calls.call')}
-          disabled={!number.trim()}
-          onPress={call}
-        />
-        <ActionButton
-          icon="account-search-outline"
-          label={t('calls.chooseContact')}
-          onPress={() => setIsPicking(true)}
-        />
+        <Keypad onKey={(key) => type(number + key)}>
+          <ActionButton
+            isMain
+            className="grow"
+            icon="phone"
+            label={t('calls.call')}
+            disabled={!number.trim()}
+            onPress={call}
+          />
+        </Keypad>
       </View>
       {isPicking && <ContactPicker onChoose={choose} onClose={() => setIsPicking(false)} />}
     </ScrollPage>

@@ -1,5 +1,8 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
+import ActionButton from '@/components/buttons/ActionButton';
+import ButtonRow from '@/components/buttons/ButtonRow';
 import Section from '@/components/cards/Section';
 import SectionRow from '@/components/cards/SectionRow';
 import Banner from '@/components/feedback/Banner';
@@ -8,9 +11,10 @@ import { openExactAlarmSettings } from '@/device/system';
 import { useAction } from '@/hooks/useAction';
 import type { Reminder } from '@/interfaces/recordInterfaces';
 import { endReminder } from '@/services/callService';
+import { remindersWillAlert } from '@/services/reminderService';
 import { useNow } from '@/stores/clockStore';
 import { t } from '@/translations/i18n';
-import { describeFollowUp } from '@/utils/dates';
+import { formatMoment, isDue } from '@/utils/dates';
 
 import SilentRemindersBanner from './SilentRemindersBanner';
 
@@ -23,6 +27,7 @@ const FollowUpSection = ({ reminder, onEdit }: Props) => {
   const now = useNow();
   const end = useAction(endReminder);
   const allowExactAlarms = useAction(openExactAlarmSettings);
+  const willAlert = useStore(remindersWillAlert);
   const { caveat } = notifier;
 
   if (reminder?.state !== 'scheduled') {
@@ -41,22 +46,27 @@ const FollowUpSection = ({ reminder, onEdit }: Props) => {
       <Section title={t('reminders.followUp')}>
         <SectionRow
           icon="bell-outline"
-          label={describeFollowUp(reminder.dueAt, now)}
+          label={formatMoment(reminder.dueAt, now)}
+          detail={isDue(reminder.dueAt, now) ? t('reminders.overdue') : null}
           onPress={onEdit}
         />
-        <SectionRow
+      </Section>
+      <ButtonRow>
+        <ActionButton
+          className="grow"
           icon="check"
           label={t('reminders.markDone')}
           onPress={() => end.run(reminder.id, 'done')}
         />
-        <SectionRow
+        <ActionButton
+          className="grow"
           icon="bell-remove-outline"
           label={t('reminders.clear')}
           onPress={() => end.run(reminder.id, 'cancelled')}
         />
-      </Section>
+      </ButtonRow>
       <SilentRemindersBanner />
-      {caveat && (
+      {willAlert && caveat && (
         <Banner
           message={t(`reminders.${caveat}`)}
           action={

@@ -36,10 +36,8 @@ const PendingCallSheet = ({
 }: {
   pending: PendingCall;
 }) => {
-  const form = useDraftForm(
-    callForm(entry),
-    draft ?? toCallDraft({ ...entry, durationSec: secondsAway(times) }),
-  );
+  const [untouched] = useState(() => toCallDraft({ ...entry, durationSec: secondsAway(times) }));
+  const form = useDraftForm(callForm(entry), draft ?? untouched);
   const submit = useSubmit(form, logPendingCall);
   const [failure, setFailure] = useState<unknown>();
   const end = useAction((ending: Ending) => ending(), setFailure);
@@ -55,9 +53,8 @@ const PendingCallSheet = ({
   );
 
   const endWithoutSaving = (ending: Ending): void => {
-    const { note, dueAt, outcome } = form.getValues();
-    if (note.trim() || dueAt || outcome || form.getFieldState('duration').isDirty)
-      setDoubted({ ending });
+    const { note, dueAt, outcome, duration } = form.getValues();
+    if (note.trim() || dueAt || outcome || duration !== untouched.duration) setDoubted({ ending });
     else end.run(ending);
   };
 

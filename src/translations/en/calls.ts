@@ -13,7 +13,8 @@ export default {
     chooseContact: 'Choose contact',
     unlink: 'Remove contact from this call',
     whichPhone: 'Which number?',
-    noPhone: '{{name}} has no phone number.',
+    noPhone: 'No phone number',
+    hasNoPhone: '{{name}} has no phone number.',
     whichContact: 'Whose number is {{number}}?',
     unknownNumber: 'Unknown number',
     direction: 'Direction',
@@ -21,6 +22,7 @@ export default {
     when: 'When',
     duration: 'Duration',
     durationHint: 'Minutes, or 4:30',
+    durationUnits: { hours: '{{amount}}h', minutes: '{{amount}}m', seconds: '{{amount}}s' },
     outcome: 'Outcome',
     outcomes: {
       answered: 'Answered',
