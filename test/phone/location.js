@@ -26,6 +26,12 @@ export const moveTo = (point) => {
   gps.watches.forEach(report);
 };
 
+/** With permission given. */
+export const standAt = (point) => {
+  gps.permission.status = 'granted';
+  moveTo(point);
+};
+
 export const switchLocationOff = () => {
   gps.point = null;
   gps.watches.forEach(({ onError }) => onError?.('Location services are disabled'));

@@ -38,8 +38,11 @@ export const press = async (...names) => {
   for (const name of names) await happen(() => void fireEvent.press(button(name)));
 };
 
-export const openTab = (name) =>
-  happen(() => void fireEvent.press(screen.getAllByLabelText(name).at(-1)));
+/** Opens a tab, then presses these buttons in turn. */
+export const openTab = async (tab, ...names) => {
+  await happen(() => void fireEvent.press(screen.getAllByLabelText(tab).at(-1)));
+  await press(...names);
+};
 
 export const fill = async (textByLabel) => {
   for (const [label, text] of Object.entries(textByLabel))

@@ -1,4 +1,6 @@
 // The phone's system for one test file: at the start of each test, the app has never run on it.
+import { Platform } from 'react-native';
+
 import * as appState from './appState';
 import * as datePicker from './datePicker';
 import * as linking from './linking';
@@ -7,6 +9,9 @@ import * as location from './location';
 import { trackStores } from './memory';
 import * as network from './network';
 import * as notifications from './notifications';
+
+const ANDROID_14 = 34;
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: ANDROID_14 });
 
 const STAND_INS = {
   'react-native/Libraries/AppState/AppState': appState,
