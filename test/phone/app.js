@@ -11,6 +11,9 @@ import { happen, wait } from './screen';
 
 jest.mock('@/map/atlas/AtlasSurface', () => jest.requireActual('../map/RecordingSurface'));
 
+// The first render on a cold Babel cache is slow.
+jest.setTimeout(120_000);
+
 setUpClock();
 
 export const launch = async () => {
