@@ -1,4 +1,6 @@
+import { Dimensions } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { Camera, Point, Size } from '@/interfaces/geoInterfaces';
 import type { Marker, Origin, PinFilter, PinTarget, WorldBox } from '@/interfaces/queryInterfaces';
@@ -45,6 +47,8 @@ interface MapState extends Frame {
 
 export const ZOOMS = { world: 1.6, region: 4, town: 10, street: 14 };
 
+const WINDOW = Dimensions.get('window');
+
 export const useMapStore = create<MapState>(() => ({
   camera: {
     lat: 30,
@@ -54,9 +58,9 @@ export const useMapStore = create<MapState>(() => ({
     tilt: DEFAULT_TILT,
     bearing: 0,
   },
-  // A small phone's, until the map is measured.
-  size: { width: 360, height: 640 },
-  cover: { top: 120, bottom: 70 },
+  // Guesses, until the map is measured.
+  size: { width: WINDOW.width, height: WINDOW.height * 0.9 },
+  cover: { top: 120, right: 60, bottom: 70 },
   destination: null,
   filter: EVERY_PIN,
   panel: { kind: 'summary' },
@@ -144,10 +148,10 @@ export const setMapSize = ({ width, height }: Size): void => {
 };
 
 /** Keeps what the sheet is about above it as the sheet grows. */
-export const setCover = (edge: keyof Cover, height: number): void => {
-  const { cover } = getState();
-  if (!height || height === cover[edge]) return;
-  setState({ cover: { ...cover, [edge]: height } });
+export const setCover = (measured: Partial<Cover>): void => {
+  const cover = { ...getState().cover, ...measured };
+  if (Object.values(measured).includes(0) || shallow(cover, getState().cover)) return;
+  setState({ cover });
   framePanel();
 };
 

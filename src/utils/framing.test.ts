@@ -15,7 +15,9 @@ const frames = fc.record({
     bearing: fc.integer({ min: 0, max: 359 }),
   }),
   size: fc.constantFrom({ width: 320, height: 512 }, { width: 1280, height: 744 }),
-  cover: fc.record({ top: fc.constant(112), bottom: fc.constantFrom(70, 297) }),
+  cover: fc
+    .constantFrom(70, 297)
+    .map((bottom) => ({ top: 112, right: 60, bottom, sheetWidth: 320 })),
 });
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 1 });
 

@@ -5,10 +5,13 @@ import { MAX_ZOOM, MIN_ZOOM, PIN_SIZE } from './mapLimits';
 import { boxAround, cornersOf, fromWorld, toWorld, WORLD_SIZE } from './mercator';
 import { viewOf } from './view';
 
-/** The heights of the map that controls and sheets cover. */
+/** How far controls and the sheet reach in from the map's edges. */
 export interface Cover {
   top: number;
+  right: number;
   bottom: number;
+  /** The sheet stands at the left. Until it is measured, it counts as wide as the map. */
+  sheetWidth?: number;
 }
 
 /** A viewport with its cover. */
@@ -16,24 +19,31 @@ export interface Frame extends Viewport {
   cover: Cover;
 }
 
-// The map's buttons stand along its right edge, and its legend on top of the sheet.
-const BUTTONS_WIDTH = 60;
+// The map's legend stands on top of the sheet.
 const LEGEND_HEIGHT = 44;
 // From a marker's centre to the nearest thing that could cover it.
 const CLEARANCE = PIN_SIZE / 2 + 6;
+
+const NARROWEST_ROOM = 320;
 
 const ZOOM_STEP = 0.125;
 const EQUATOR_KM = 40_030;
 
 /** Where on the screen a marker's centre may lie for all of it to show. */
 const clearPart = ({ size, cover }: Frame) => {
+  const { sheetWidth = size.width } = cover;
   const top = cover.top + CLEARANCE - size.height / 2;
+  // A wide window may have more room beside the sheet than above it.
+  const isBeside =
+    size.width - sheetWidth >= NARROWEST_ROOM &&
+    sheetWidth / size.width < cover.bottom / (size.height - cover.top);
+  const below = isBeside ? 0 : cover.bottom + LEGEND_HEIGHT;
   return {
-    left: CLEARANCE - size.width / 2,
-    right: size.width / 2 - BUTTONS_WIDTH - CLEARANCE,
+    left: (isBeside ? sheetWidth : 0) + CLEARANCE - size.width / 2,
+    right: size.width / 2 - cover.right - CLEARANCE,
     top,
     // A small screen under a tall sheet still has a strip to aim at.
-    bottom: Math.max(size.height / 2 - cover.bottom - LEGEND_HEIGHT - CLEARANCE, top + CLEARANCE),
+    bottom: Math.max(size.height / 2 - below - CLEARANCE, top + CLEARANCE),
   };
 };
 

@@ -18,7 +18,7 @@ interface Props {
   line?: Point[];
 }
 
-const COVER = { top: 16, bottom: 32 };
+const COVER = { top: 16, right: 0, bottom: 0 };
 
 /** Both ends of a trip and the line between them, framed whole. */
 const RouteMap = ({ name, from, to, line }: Props) => {

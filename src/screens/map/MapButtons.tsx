@@ -35,7 +35,9 @@ const MapButtons = () => {
   // On a small screen, an open sheet leaves them no room.
   const isCrowded = useMapStore(
     ({ size, cover, panel }) =>
-      panel.kind !== 'summary' && size.height - cover.top - cover.bottom < COLUMN_HEIGHT,
+      panel.kind !== 'summary' &&
+      cover.sheetWidth === size.width &&
+      size.height - cover.top - cover.bottom < COLUMN_HEIGHT,
   );
   const mapStyle = useSetting('mapStyle');
   const locate = useAction(centerOnMe);

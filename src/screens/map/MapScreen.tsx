@@ -32,13 +32,17 @@ const MapScreen = () => {
   }, []);
 
   return (
-    <View ref={screen} className="flex-1" onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}>
+    <View
+      ref={screen}
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}
+    >
       {/* The controls come before the map, so that keyboard and screen reader reach them first. */}
       <View
         className={`absolute inset-x-0 top-0 z-10 ${isSearching ? 'bottom-0 bg-page' : ''}`}
         pointerEvents="box-none"
         style={{ paddingTop: top + 8 }}
-        onLayout={({ nativeEvent }) => !isSearching && setCover('top', nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => !isSearching && setCover({ top: nativeEvent.layout.height })}
       >
         <View className="w-full max-w-2xl px-4 pb-1">
           <SearchBox

@@ -32,7 +32,9 @@ const MapSheet = () => {
   return (
     <View
       className={`absolute bottom-0 z-20 w-full max-w-lg rounded-t-2xl bg-page shadow-lg ${isList ? 'h-[58%]' : 'max-h-[58%]'}`}
-      onLayout={({ nativeEvent }) => setCover('bottom', nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setCover({ bottom: layout.height, sheetWidth: layout.width })
+      }
     >
       {contentOf(panel)}
     </View>
