@@ -39,10 +39,12 @@ export const leave = () => happen(() => setAppState('background'));
 export const comeBack = () => happen(() => setAppState('active'));
 
 /** Another app is in front for this long. */
-export const stayAway = async (ms) => {
-  setAppState('background');
-  await happen(() => jest.advanceTimersByTimeAsync(ms).then(() => setAppState('active')));
-};
+export const stayAway = (ms) =>
+  happen(async () => {
+    setAppState('background');
+    await jest.advanceTimersByTimeAsync(ms);
+    setAppState('active');
+  });
 
 /** The map that was mounted last. */
 export const frontMap = () => recordedSurfaces.at(-1);
