@@ -16,10 +16,11 @@ import { allOf, anyOf, listOf } from './db';
 // Brackets make GLOB's wildcards plain characters.
 const globOf = (text: string): string => `*${text.replace(/[*?[]/g, '[$&]')}*`;
 
+// A bare bound value after GLOB or LIMIT has SQLite plan the statement twice; "+" hides it.
 const holds = (column: 'search_text' | 'folded_name', { text, digits }: SearchWord): Sql =>
   anyOf(
-    sql`${raw(column)} GLOB ${globOf(text)}`,
-    digits !== undefined && sql`${raw(column)} GLOB ${globOf(digits)}`,
+    sql`${raw(column)} GLOB +${globOf(text)}`,
+    digits !== undefined && sql`${raw(column)} GLOB +${globOf(digits)}`,
   );
 
 // A long word rules out most rows, so that the others are seldom looked for.

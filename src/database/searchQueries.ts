@@ -23,7 +23,12 @@ interface Tier {
   condition: Sql;
 }
 
-type Hit = Pick<Tier, 'kind' | 'rank'> & { row: number; json: string };
+/** `key` is the hit's value in the column that orders its tier. */
+type Hit = Pick<Tier, 'kind' | 'rank'> & { row: number; key: string; json: string };
+
+const BY_NAME = { key: raw('sort_key'), direction: raw('ASC'), reaches: raw('>=') };
+const NEWEST_FIRST = { key: raw('started_at'), direction: raw('DESC'), reaches: raw('<=') };
+const ORDERS = { contact: BY_NAME, place: BY_NAME, call: NEWEST_FIRST };
 
 /** Names that start with the text, then names that hold it, then every other field, then calls. */
 const tiersFor = (text: string): Tier[] => {
@@ -42,39 +47,49 @@ const tiersFor = (text: string): Tier[] => {
   return tiers.map(([kind, condition], rank) => ({ kind, rank, condition }));
 };
 
+const narrowed = (tier: Tier, condition: Sql): Tier => ({
+  ...tier,
+  condition: sql`${condition} AND ${tier.condition}`,
+});
+
 const among = (hits: Hit[], tier: Tier): Tier[] => {
   const rows = hits.filter(({ kind }) => kind === tier.kind).map(({ row }) => row);
-  if (!rows.length) return [];
-  return [{ ...tier, condition: sql`rowid IN ${listOf(rows)} AND ${tier.condition}` }];
+  return rows.length ? [narrowed(tier, sql`rowid IN ${listOf(rows)}`)] : [];
+};
+
+/** Typing on can only lose a hit or move it to a later tier, so what was read has no new ones. */
+const unreadPart = (tier: Tier, hits: Hit[], stoppedAt?: Hit): Tier[] => {
+  if (!stoppedAt || tier.rank < stoppedAt.rank) return among(hits, tier);
+  if (tier.rank > stoppedAt.rank) return [tier];
+  const { key, reaches } = ORDERS[tier.kind];
+  const isUnread = sql`${key} ${reaches} ${stoppedAt.key}`;
+  return [...among(hits, narrowed(tier, sql`NOT ${isUnread}`)), narrowed(tier, isUnread)];
 };
 
 /** SQLite reads the tiers in turn, and stops at the last hit that is asked for. */
 const queryHits = async (db: Db, tiers: Tier[], limit: number): Promise<Hit[]> => {
   if (!tiers.length) return [];
-  const refs = tiers.map(
-    ({ kind, rank, condition }) => sql`SELECT * FROM (
-      ${refsOf(kind)}, ${rank} AS rank FROM ${raw(TABLES[kind])} WHERE ${condition}
-      ORDER BY ${raw(kind === 'call' ? 'started_at DESC' : 'sort_key')} LIMIT ${limit})`,
-  );
-  return db.all(withSummaries(KINDS, sql`${join(refs, ' UNION ALL ')} LIMIT ${limit}`));
+  const refs = tiers.map(({ kind, rank, condition }) => {
+    const { key, direction } = ORDERS[kind];
+    return sql`SELECT * FROM (
+      ${refsOf(kind)}, ${rank} AS rank, ${key} AS key FROM ${raw(TABLES[kind])} WHERE ${condition}
+      ORDER BY ${key} ${direction} LIMIT +${limit})`;
+  });
+  return db.all(withSummaries(KINDS, sql`${join(refs, ' UNION ALL ')} LIMIT +${limit}`));
 };
 
-/**
- * A search that builds on its last answer, so make a new one when the records change.
- * Typing on can only lose a hit or move it to a later tier, so a tier that was read to its end
- * has nothing to offer but the last hits.
- */
+/** A search that builds on its last answer, so make a new one when the records change. */
 export const createSearch = () => {
-  let last = { text: '', hits: [] as Hit[], tiersRead: 0 };
+  let last: { text: string; hits: Hit[]; stoppedAt?: Hit } | undefined;
 
   return async (db: Db, text: string, limit: number): Promise<Summary[]> => {
     if (!hasWords(text)) return [];
-    const tiersRead = narrows(text, last.text) ? last.tiersRead : 0;
+    const earlier = last && narrows(text, last.text) ? last : undefined;
     const tiers = tiersFor(text).flatMap((tier) =>
-      tier.rank < tiersRead ? among(last.hits, tier) : tier,
+      earlier ? unreadPart(tier, earlier.hits, earlier.stoppedAt) : tier,
     );
     const hits = await queryHits(db, tiers, limit);
-    last = { text, hits, tiersRead: hits[limit - 1]?.rank ?? Infinity };
+    last = { text, hits, stoppedAt: hits[limit - 1] };
     return toSummaries(hits);
   };
 };

@@ -7,7 +7,7 @@ import type { Db } from './db';
 type Kind = Summary['kind'];
 type SummaryOf<K extends Kind> = Extract<Summary, { kind: K }>;
 
-export const pageOf = ({ limit, offset }: Page): Sql => sql`LIMIT ${limit} OFFSET ${offset}`;
+export const pageOf = ({ limit, offset }: Page): Sql => sql`LIMIT +${limit} OFFSET ${offset}`;
 
 // JSON would round a REAL to 15 digits; quote() keeps them all.
 const POINT = `iif(lat IS NULL, NULL, json_object('lat', json(quote(lat)), 'lon', json(quote(lon))))`;
