@@ -1,0 +1,46 @@
+import { SAMPLE_APP } from '../servers.mjs';
+
+/** The map and the lists of a full library, with their sheets and filters. */
+export const fullLibrary = async ({ page, press, tab, field, text, button }, stop) => {
+  const someone = button(/near /).first();
+  await page.goto(SAMPLE_APP.url);
+  await stop('map', button(/\d+ people/));
+  await press(/not on the map/);
+  await stop('not on the map', button(/—/).first());
+  await press('Close');
+  await page.locator('canvas').click({ button: 'right', position: { x: 100, y: 380 } });
+  await stop('new pin here', text('New pin here'));
+  await field('Search').fill('lisbon');
+  await stop('search', button('Lisbon, Portugal'));
+  await press('Lisbon, Portugal');
+  await stop('found town', button('Save as place'));
+  await press("Who's near");
+  await stop('who is near', someone);
+
+  await tab('Contacts');
+  await stop('contacts', someone);
+  await press('Jump to letter');
+  await stop('letters', button('M'));
+  await press('Cancel');
+  await press('Area');
+  await stop('area', button('Anywhere'));
+  await press('Done');
+  await field('Search').fill('no such person');
+  await stop('no matches', button('Clear filters'));
+
+  await tab('Places');
+  await stop('places', someone);
+  await press('Rating');
+  await stop('minimum rating', button('Any rating'));
+  await press('Cancel');
+  await press('Newest');
+  await stop('sort', button('Best rated'));
+  await press('Best rated');
+  await press('Show as grid');
+  await stop('places as a grid', button('Show as list'));
+
+  await tab('Calls');
+  await stop('calls', button(/Outgoing/).first());
+  await press('Follow-ups');
+  await stop('follow-ups', text(/^(Overdue|Upcoming)$/).first());
+};
