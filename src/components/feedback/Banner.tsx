@@ -17,7 +17,7 @@ const Banner = ({ message, icon = 'information-outline', action }: Props) => (
   <View
     role="status"
     aria-live="polite"
-    className="min-h-11 flex-row flex-wrap items-center gap-2 overflow-hidden rounded-lg border-l-4 border-accent bg-card py-1.5 pl-3 pr-1.5"
+    className="min-h-11 flex-row flex-wrap content-center items-center gap-2 overflow-hidden rounded-lg border-l-4 border-accent bg-card py-1.5 pl-3 pr-1.5"
   >
     <Icon name={icon} />
     <AppText className="flex-1 basis-24">{message}</AppText>

@@ -21,11 +21,11 @@ interface Props {
 const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, children }: Props) => (
   <Overlay title={title} onClose={onClose} className="justify-center p-4">
     <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page">
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4 pb-2">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
         <AppText variant="title">{title}</AppText>
         {children}
       </ScrollView>
-      <View className="p-4 pt-3">
+      <View className="border-t border-card px-4 py-3">
         <ButtonRow>
           <ActionButton className="grow" label={cancelLabel} onPress={onClose} />
           {action && <ActionButton isMain className="grow" {...action} />}

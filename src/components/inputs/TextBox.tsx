@@ -29,7 +29,7 @@ const TextBox = ({ label, icon, accessory, onEnter, className = '', ...props }: 
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent ${IN_BROWSER} ${
-          props.multiline ? 'min-h-28' : 'min-h-12'
+          props.multiline ? 'min-h-28 web:[field-sizing:content]' : 'min-h-12'
         } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'} ${className}`}
         {...(onEnter && { onSubmitEditing: () => onEnter(), blurOnSubmit: false })}
         {...props}
