@@ -13,6 +13,8 @@ const config: ExpoConfig = {
   slug: 'location-based-contacts-organizer',
   version: '0.1.0',
   scheme: 'organizer',
+  // Tablets turn all the same.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: light.accent,
   icon: './public/icon.png',

@@ -1,9 +1,12 @@
+import { isRunningInExpoGo } from 'expo';
 import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { setAppState } from '../../test/phone/appState';
 import { notifications, tapNotification } from '../../test/phone/notifications';
 import { notifier } from './notifier';
+
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 
 const MINUTE = 60_000;
 
@@ -87,5 +90,13 @@ if (Platform.OS === 'android') {
     expect(channel).toEqual({ name: 'Follow-ups', importance: AndroidImportance.HIGH });
     channel.importance = AndroidImportance.NONE;
     expect(await notifier.isAllowed()).toBe(false);
+  });
+
+  test('in Expo Go an alert shows with no channel of its own', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+    notifications.permission.status = 'granted';
+    await fireAlert();
+    expect([notifications.channels.size, notifications.showing.size]).toEqual([0, 1]);
+    isRunningInExpoGo.mockReturnValue(false);
   });
 }

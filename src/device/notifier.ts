@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -16,9 +17,12 @@ Notifications.setNotificationHandler({
   }),
 });
 
+// Expo Go's channel calls reject; there, a notification takes the library's own channel.
+const hasChannel = (): boolean => Platform.OS === 'android' && !isRunningInExpoGo();
+
 // Android 13 asks for permission only once a channel exists.
 const ensureChannel = async (): Promise<void> => {
-  if (Platform.OS !== 'android') return;
+  if (!hasChannel()) return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: t('reminders.channel'),
     importance: Notifications.AndroidImportance.HIGH,
@@ -26,7 +30,7 @@ const ensureChannel = async (): Promise<void> => {
 };
 
 const isChannelOff = async (): Promise<boolean> =>
-  Platform.OS === 'android' &&
+  hasChannel() &&
   (await Notifications.getNotificationChannelAsync(CHANNEL))?.importance ===
     Notifications.AndroidImportance.NONE;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/translations/i18n';
 
@@ -18,9 +19,10 @@ interface Props {
 }
 
 /** A centred card over the screen. Its buttons stay in sight while the rest scrolls. */
-const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, children }: Props) => (
-  <Overlay title={title} onClose={onClose} className="justify-center p-4">
-    <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page">
+const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, children }: Props) => {
+  const { bottom } = useSafeAreaInsets();
+  return (<Overlay title={title} onClose={onClose} className="justify-center p-4">
+    <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page" style={{ marginBottom: bottom }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
         <AppText variant="title">{title}</AppText>
         {children}
@@ -32,7 +34,7 @@ const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, chil
         </ButtonRow>
       </View>
     </View>
-  </Overlay>
-);
+  </Overlay>);
+};
 
 export default Dialog;

@@ -9,6 +9,8 @@ export interface TextBoxProps extends TextInputProps {
   /** The accessible name. */
   label: string;
   ref?: Ref<TextInput>;
+  /** For the box around the input and its icons. */
+  className?: string;
   icon?: IconName;
   /** A button inside the box's right end. */
   accessory?: ReactNode;
@@ -22,15 +24,17 @@ const IN_BROWSER = 'web:text-ellipsis web:outline-none web:placeholder-shown:tex
 const TextBox = ({ label, icon, accessory, onEnter, className = '', ...props }: TextBoxProps) => {
   const { palette, scheme } = useTheme();
   return (
-    <View className="justify-center">
+    <View className={`justify-center ${className}`}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.muted}
         keyboardAppearance={scheme}
+        // A note grows instead, so that the page scrolls to its caret.
+        scrollEnabled={props.multiline ? false : undefined}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={`rounded-xl border-2 border-card bg-card py-2 text-[16px] text-ink focus:border-accent ${IN_BROWSER} ${
           props.multiline ? 'min-h-28 web:[field-sizing:content]' : 'min-h-12'
-        } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'} ${className}`}
+        } ${icon ? 'pl-10' : 'pl-3'} ${accessory ? 'pr-11' : 'pr-3'}`}
         {...(onEnter && { onSubmitEditing: () => onEnter(), blurOnSubmit: false })}
         {...props}
       />

@@ -1,10 +1,11 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 
-/** Ends a screen above the keyboard. Android needs it too, as it draws from edge to edge. */
+/** Ends a screen above Android's keyboard. On iOS, `ScrollPage` makes room by itself. */
 const KeyboardSafe = ({ children }: { children: ReactNode }) => (
   <KeyboardAvoidingView
+    enabled={Platform.OS === 'android'}
     behavior="padding"
     keyboardVerticalOffset={useHeaderHeight()}
     style={{ flex: 1 }}

@@ -20,6 +20,7 @@ const Overlay = ({ title, onClose, className = '', children }: Props) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

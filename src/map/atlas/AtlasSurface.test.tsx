@@ -11,9 +11,6 @@ jest.mock('@/config/appConfig', () => ({
 jest.mock('@/device/photoStore', () => ({
   photoStore: { readThumbnail: () => Promise.reject(new Error('Gone')) },
 }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 
 const mount = (props) => {
   const ref = createRef();
@@ -39,6 +36,21 @@ test('imagery is credited while it shows', () => {
 
 test('a lost photo is no error', async () => {
   expect(await mount().page.readPhoto('lost.jpg')).toBeNull();
+});
+
+test('a page whose process was ended is replaced, and gets the same pins', () => {
+  const { map, page } = mount();
+  const pin = { id: 'a', ...OVER_LISBON };
+  map.addPin(pin);
+  const ended = screen.UNSAFE_getByType('AtlasPage');
+  act(() => page.dom.onRenderProcessGone());
+
+  const fresh = screen.UNSAFE_getByType('AtlasPage');
+  expect(fresh === ended).toBe(false);
+  const commands = { setStyle() {}, drawRoute() {}, addPin: jest.fn() };
+  fresh.props.ref.current = commands;
+  act(() => fresh.props.onReady());
+  expect(commands.addPin.mock.calls).toEqual([[pin]]);
 });
 
 test('without WebGL it says so', () => {

@@ -34,6 +34,7 @@ const AtlasSurface = ({
 }: SurfaceProps) => {
   const { imageryTileUrl, terrainTileUrl } = getAppConfig();
   const page = useRef<MapCommands>(null);
+  const [pageCount, setPageCount] = useState(0);
   const [relay] = useState(createCommandRelay);
   const [status, setStatus] = useState<'loading' | 'ready' | 'unavailable'>('loading');
   const [camera, setCamera] = useState(initialCamera);
@@ -57,6 +58,12 @@ const AtlasSurface = ({
     setStatus('ready');
   };
 
+  // Android cannot reload a web view whose process it has ended, so the page gets a new one.
+  const replacePage = () => {
+    page.current = null;
+    setPageCount((count) => count + 1);
+  };
+
   const handleRegionChange = (shown: Camera) => {
     relay.rememberCamera(shown);
     setCamera(shown);
@@ -74,8 +81,9 @@ const AtlasSurface = ({
   return (
     <View className="flex-1" style={{ pointerEvents: mode === 'interactive' ? 'auto' : 'none' }}>
       <AtlasPage
+        key={pageCount}
         ref={page}
-        dom={WEB_VIEW}
+        dom={{ ...WEB_VIEW, onRenderProcessGone: replacePage }}
         setup={{ initialCamera, mode, label: t('surface.map'), imageryTileUrl, terrainTileUrl }}
         scheme={scheme}
         towns={towns}

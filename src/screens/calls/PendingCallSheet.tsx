@@ -8,7 +8,6 @@ import { callerOf } from '@/components/cards/callLabels';
 import LastNoteRow from '@/components/cards/LastNoteRow';
 import Section from '@/components/cards/Section';
 import Banner from '@/components/feedback/Banner';
-import QuestionDialog from '@/components/feedback/QuestionDialog';
 import ModalSheet from '@/components/layout/ModalSheet';
 import { useAction } from '@/hooks/useAction';
 import {
@@ -19,7 +18,6 @@ import {
   type PendingCall,
 } from '@/services/dialService';
 import { callForm, toCallDraft } from '@/services/forms/callForm';
-import { DISCARD_QUESTION } from '@/stores/dialogStore';
 import { t } from '@/translations/i18n';
 import { secondsAway } from '@/utils/callFlow';
 import { describeError } from '@/utils/errors';
@@ -47,7 +45,11 @@ const PendingCallSheet = ({
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => void keepDraft({ ...values }).catch(setFailure),
+        callback: ({ values }) => {
+          // Typing on answers the question.
+          setDoubted(null);
+          keepDraft({ ...values }).catch(setFailure);
+        },
       }),
     [form],
   );
@@ -74,6 +76,14 @@ const PendingCallSheet = ({
       </FormProvider>
       <View className="gap-2 border-t border-card px-4 py-3">
         {problem && <Banner icon="alert-circle-outline" message={problem} />}
+        {/* Not a dialog: iOS can leave a sheet stuck if it closes together with one over it. */}
+        {doubted && (
+          <Banner
+            icon="help-circle-outline"
+            message={t('editor.discardTitle')}
+            action={{ label: t('editor.discard'), onPress: () => end.run(doubted.ending) }}
+          />
+        )}
         <ButtonRow>
           <ActionButton
             className="grow"
@@ -89,16 +99,6 @@ const PendingCallSheet = ({
           />
         </ButtonRow>
       </View>
-      {/* iOS shows a second modal only from inside the first. */}
-      {doubted && (
-        <QuestionDialog
-          {...DISCARD_QUESTION}
-          answer={(isSure) => {
-            setDoubted(null);
-            if (isSure) end.run(doubted.ending);
-          }}
-        />
-      )}
     </ModalSheet>
   );
 };

@@ -92,8 +92,11 @@ test('a past follow-up gets a message, and closing asks first; the note stays', 
   ui.expectText('Choose a time in the future.');
   await ui.press('Tomorrow');
   ui.expectNoText('Choose a time in the future.');
-  await ui.press('Close', 'Keep editing');
+  await ui.press('Close');
+  ui.expectText('Discard what you typed?');
   expect(ui.field('Note')).toHaveDisplayValue('Worth keeping');
+  await ui.fill({ Note: 'Worth keeping still' });
+  ui.expectNoText('Discard what you typed?');
   await ui.press('Close', 'Discard');
   expect(await storedCalls()).toMatchObject([{ state: 'logged', note: '', reminder: null }]);
 });

@@ -28,7 +28,7 @@ const MainMap = ({ hasSheet }: { hasSheet: boolean }) => {
   // The map's heavy layers would keep the first pins waiting, so it starts once they are here.
   const isReady = markers !== undefined || error !== undefined;
 
-  // A hidden map has no size to move in, so a destination waits until the map is in sight.
+  // A destination waits until the map is in sight.
   useEffect(() => {
     if (!destination || !isFocused || !isReady) return;
     map.current?.setCamera(destination, GLIDE_MS);

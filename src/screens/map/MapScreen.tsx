@@ -40,13 +40,13 @@ const MapScreen = () => {
       {/* The controls come before the map, so that keyboard and screen reader reach them first. */}
       <View
         className={`absolute inset-x-0 top-0 z-10 ${isSearching ? 'bottom-0 bg-page' : ''}`}
-        pointerEvents="box-none"
+        pointerEvents={isSearching ? 'auto' : 'box-none'}
         style={{ paddingTop: top + 8 }}
         onLayout={({ nativeEvent }) => !isSearching && setCover({ top: nativeEvent.layout.height })}
       >
         <View className="w-full max-w-2xl px-4 pb-1">
           <SearchBox
-            className="shadow-md"
+            className="rounded-xl bg-card shadow-md"
             placeholder={t('map.searchHint')}
             value={search}
             onChangeText={setSearch}
@@ -54,7 +54,8 @@ const MapScreen = () => {
         </View>
         {isSearching ? <SearchResults text={search} onDone={endSearch} /> : <PinFilterChips />}
       </View>
-      <View className="flex-1" aria-hidden={isSearching} {...{ inert: isSearching }}>
+      {/* Were this view flattened, hiding it would detach the native map. */}
+      <View collapsable={false} className="flex-1" aria-hidden={isSearching} {...{ inert: isSearching }}>
         <MapButtons />
         {isFirstRun ? <FirstRunHint /> : <MapSheet />}
         <MainMap hasSheet={!isFirstRun} />
