@@ -6,8 +6,6 @@ import { setAppState } from '../../test/phone/appState';
 import { notifications, tapNotification } from '../../test/phone/notifications';
 import { notifier } from './notifier';
 
-jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
-
 const MINUTE = 60_000;
 
 const alertIn = (minutes) => ({

@@ -21,20 +21,25 @@ interface Props {
 /** A centred card over the screen. Its buttons stay in sight while the rest scrolls. */
 const Dialog = ({ title, onClose, cancelLabel = t('common.cancel'), action, children }: Props) => {
   const { bottom } = useSafeAreaInsets();
-  return (<Overlay title={title} onClose={onClose} className="justify-center p-4">
-    <View className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page" style={{ marginBottom: bottom }}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
-        <AppText variant="title">{title}</AppText>
-        {children}
-      </ScrollView>
-      <View className="border-t border-card px-4 py-3">
-        <ButtonRow>
-          <ActionButton className="grow" label={cancelLabel} onPress={onClose} />
-          {action && <ActionButton isMain className="grow" {...action} />}
-        </ButtonRow>
+  return (
+    <Overlay title={title} onClose={onClose} className="justify-center p-4">
+      <View
+        className="w-full max-w-md shrink self-center overflow-hidden rounded-2xl border border-card bg-page"
+        style={{ marginBottom: bottom }}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+          <AppText variant="title">{title}</AppText>
+          {children}
+        </ScrollView>
+        <View className="border-t border-card px-4 py-3">
+          <ButtonRow>
+            <ActionButton className="grow" label={cancelLabel} onPress={onClose} />
+            {action && <ActionButton isMain className="grow" {...action} />}
+          </ButtonRow>
+        </View>
       </View>
-    </View>
-  </Overlay>);
+    </Overlay>
+  );
 };
 
 export default Dialog;

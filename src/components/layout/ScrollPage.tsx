@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const ScrollPage = ({ children }: { children: ReactNode }) => {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView automaticallyAdjustKeyboardInsets className="flex-1" keyboardShouldPersistTaps="handled">
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      className="flex-1"
+      keyboardShouldPersistTaps="handled"
+    >
       <View
         className="w-full max-w-2xl gap-5 self-center px-4 pt-2"
         style={{ paddingBottom: bottom + 24 }}

@@ -38,7 +38,7 @@ test('a lost photo is no error', async () => {
   expect(await mount().page.readPhoto('lost.jpg')).toBeNull();
 });
 
-test('a page whose process was ended is replaced, and gets the same pins', () => {
+test('a page whose process was ended is replaced, and gets the same pins', async () => {
   const { map, page } = mount();
   const pin = { id: 'a', ...OVER_LISBON };
   map.addPin(pin);
@@ -49,7 +49,7 @@ test('a page whose process was ended is replaced, and gets the same pins', () =>
   expect(fresh === ended).toBe(false);
   const commands = { setStyle() {}, drawRoute() {}, addPin: jest.fn() };
   fresh.props.ref.current = commands;
-  act(() => fresh.props.onReady());
+  await act(async () => fresh.props.onReady());
   expect(commands.addPin.mock.calls).toEqual([[pin]]);
 });
 

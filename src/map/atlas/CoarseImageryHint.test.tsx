@@ -2,9 +2,6 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import CoarseImageryHint from './CoarseImageryHint';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.useFakeTimers();
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

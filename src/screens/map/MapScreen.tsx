@@ -55,7 +55,12 @@ const MapScreen = () => {
         {isSearching ? <SearchResults text={search} onDone={endSearch} /> : <PinFilterChips />}
       </View>
       {/* Were this view flattened, hiding it would detach the native map. */}
-      <View collapsable={false} className="flex-1" aria-hidden={isSearching} {...{ inert: isSearching }}>
+      <View
+        collapsable={false}
+        className="flex-1"
+        aria-hidden={isSearching}
+        {...{ inert: isSearching }}
+      >
         <MapButtons />
         {isFirstRun ? <FirstRunHint /> : <MapSheet />}
         <MainMap hasSheet={!isFirstRun} />

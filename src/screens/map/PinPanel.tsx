@@ -45,12 +45,11 @@ const PinPanel = ({ target }: { target: PinTarget }) => {
 
   return (
     <>
-      <PanelHeader title={record.name} subtitle={joinDetails(labelsOf(record), nearTown, distance)}>
+      <PanelHeader title={record.name} subtitle={joinDetails(nearTown, distance, labelsOf(record))}>
         <Emblem face={faceOf(record)} size={52} />
       </PanelHeader>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
         {contact?.followUpAt && <FollowUpLine dueAt={contact.followUpAt} />}
-        {contact?.followUpAt && <SilentRemindersBanner />}
         <Section>
           {lastNote && (
             <LastNoteRow
@@ -87,6 +86,7 @@ const PinPanel = ({ target }: { target: PinTarget }) => {
           />
           <DirectionsButton record={record} />
         </ButtonRow>
+        {contact?.followUpAt && <SilentRemindersBanner />}
       </ScrollView>
     </>
   );
