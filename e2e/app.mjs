@@ -31,7 +31,8 @@ export const drive = (page) => {
     await (await chooser).setFiles(files);
     await expect(button(`Remove photo ${files.length}`)).toBeVisible();
   };
-  const mapIsDrawn = () => expect(page.locator('[data-testid=atlas][data-idle]')).toBeVisible();
+  const mapIsDrawn = () =>
+    expect(page.locator('[data-testid=atlas][data-idle]:visible')).toBeVisible();
   return {
     page,
     button,

@@ -44,6 +44,7 @@ test('"Delete all data" leaves no text, photo or setting in the browser', async 
   ]);
 
   await app.press('Delete all data');
+  await expect(app.button('Delete')).toBeDisabled();
   await app.field('Type DELETE to confirm').fill('DELETE');
   await app.press('Delete');
   await expect(app.text('Add your first contact or place')).toBeVisible();
