@@ -23,6 +23,7 @@ test('a point is read in the forms that people paste, or its problem is named', 
     ['Lisboa', 'Lisbon, Portugal'],
     ['münchen', 'Munich, Germany'],
     ['Москва', 'Moscow, Russia'],
+    ['portland, maine', 'Portland, Maine, United States'],
   ]) {
     await app.field('Location').fill('');
     await expect(app.button(point)).toBeHidden();
@@ -58,6 +59,36 @@ test("a street address is kept as text, and never saved as its town's centre", a
   await expect(app.button('Clear address')).toBeVisible();
   await app.save('Shop');
   await expect(app.text(address)).toBeVisible();
+});
+
+test('an address outlasts its pin, and is questioned when the pin moves', async ({ context }) => {
+  const address = 'Rua do Ouro 5, Lisbon';
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 38.71, longitude: -9.14 });
+  await app.press('Add place');
+  await app.field('Location').fill(address);
+  await expect(app.text('Address search needs a connection')).toBeVisible();
+  await app.press('Current position');
+  await expect(app.field('Address')).toHaveValue(address);
+  await expect(app.button('Clear address')).toBeHidden();
+
+  await app.press('Remove pin');
+  await app.field('Location').fill('48.8584, 2.2945');
+  await expect(app.field('Address')).toHaveValue(address);
+  await app.press('Clear address');
+  await expect(app.field('Address')).toHaveValue('');
+});
+
+test("the map's search offers an address's town, which becomes the centre of Here", async () => {
+  await app.addContact('Ana', { Location: '38.7167, -9.1333' });
+  await app.press('Back');
+  await app.tab('Map');
+  await app.field('Search').fill('Rua Augusta 100, Lisbon');
+  await app.press('Lisbon, Portugal');
+  await app.press('Close');
+  await app.press(/^Here/);
+  await app.press('1 km');
+  await expect(app.button(/Ana.*0\.0 km from the centre/)).toBeVisible();
 });
 
 test('a long press saves a place with no Geocoder, which reads "near" its town', async ({

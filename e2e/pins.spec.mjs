@@ -45,6 +45,12 @@ test('records at one point share a marker, which lists them all', async ({ page 
   await app.press('Places');
   await expect(app.button('Pier')).toBeVisible();
   await expect(app.pins).toHaveCount(1);
+
+  // A new record shows, whatever the chips were hiding.
+  await app.addContact('Duarte', { Location: PORTO });
+  await app.press('Back');
+  await app.tab('Map');
+  await expect(app.button('Duarte')).toBeVisible();
 });
 
 test('contacts with no location are counted and listed beside the pins', async ({ page }) => {

@@ -11,7 +11,7 @@ const EVERYDAY_NAMES = {
   US: ['USA', 'United States of America'],
 };
 
-const US_STATES = Object.fromEntries(
+export const US_STATES = Object.fromEntries(
   `AL Alabama, AK Alaska, AZ Arizona, AR Arkansas, CA California, CO Colorado, CT Connecticut,
   DE Delaware, DC District of Columbia, FL Florida, GA Georgia, HI Hawaii, ID Idaho, IL Illinois,
   IN Indiana, IA Iowa, KS Kansas, KY Kentucky, LA Louisiana, ME Maine, MD Maryland,

@@ -20,8 +20,8 @@ export const useArea = (): ResolvedArea => {
   const followsMap =
     choice.kind === 'view' || (choice.kind === 'radius' && choice.around === 'mapCenter');
   // Other choices stay clear of a render for each move of the map.
-  const camera = useMapStore((map) => (followsMap ? map : useMapStore.getInitialState()).camera);
-  const size = useMapStore((map) => map.size);
+  const map = useMapStore((current) => (followsMap ? current : useMapStore.getInitialState()));
+  const { camera, size } = map;
 
   if (choice.kind === 'anywhere') return { choice, origin: me };
   if (choice.kind === 'view') {
@@ -30,7 +30,7 @@ export const useArea = (): ResolvedArea => {
   const { around, km } = choice;
   const named = {
     me,
-    mapCenter: { lat: camera.lat, lon: camera.lon, name: t('area.origins.mapCenter') },
+    mapCenter: { ...map.center, name: t('area.origins.mapCenter') },
   };
   const center = typeof around === 'string' ? named[around] : around;
   return {

@@ -25,6 +25,8 @@ export interface Town extends Point {
   name: string;
   /** The country's English name. */
   country: string;
+  /** In the United States only. */
+  state?: string;
   population: number;
 }
 

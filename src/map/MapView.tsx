@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { Camera } from '@/interfaces/geoInterfaces';
 import type { MapCommands, MapViewProps } from '@/interfaces/mapInterfaces';
+import { isSameCamera } from '@/utils/sameCamera';
 
 import AtlasSurface from './atlas/AtlasSurface';
-import { isSameCamera } from './sameCamera';
 import SurfaceHost from './SurfaceHost';
 import { useYandex } from './yandex/useYandex';
 

@@ -34,6 +34,8 @@ describe('searchTowns', () => {
     ['st petersburg', 'Saint Petersburg, Russia'],
     ['nyc', 'New York City, United States'],
     ['washington', 'Washington, D.C., United States'],
+    ['frankfurt', 'Frankfurt am Main, Germany'],
+    ['Ft. Worth', 'Fort Worth, United States'],
     ['monaco', 'Monaco, Monaco'],
     ['porto', 'Porto, Portugal'],
     ['paris, france', 'Paris, France'],
@@ -42,6 +44,11 @@ describe('searchTowns', () => {
     ['cordoba esp', 'Córdoba, Spain'],
   ])('%s finds %s first', async (text, expected) => {
     expect(label((await searchTowns(text, 5))[0])).toBe(expected);
+  });
+
+  test('namesakes in the United States have their states', async () => {
+    const towns = await searchTowns('portland', 2);
+    expect(towns.map(({ state }) => state)).toEqual(['Oregon', 'Maine']);
   });
 
   test('whole names come first, largest first, each town once, up to the limit', async () => {

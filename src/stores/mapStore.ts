@@ -10,6 +10,7 @@ import { getPinBounds } from '@/services/mapService';
 import { boundsOf, sharesSpot } from '@/utils/clusters';
 import {
   boxOfRadius,
+  centerOf,
   frameBox,
   framePoint,
   showsClearly,
@@ -19,6 +20,7 @@ import {
 import { DEFAULT_TILT } from '@/utils/mapLimits';
 import { fromWorld, toWorld } from '@/utils/mercator';
 import { EVERY_PIN } from '@/utils/pinFilter';
+import { isSameCamera } from '@/utils/sameCamera';
 
 /** A point that is not a record: a long press or a search result. */
 export interface Spot extends Location {
@@ -39,6 +41,8 @@ export type Panel =
   | { kind: 'spot'; point: Spot; zoom?: number };
 
 interface MapState extends Frame {
+  /** The middle of the uncovered map when it last moved. Opening a sheet does not shift it. */
+  center: Point;
   /** Where the app wants the camera, until the map has been told. */
   destination: Camera | null;
   filter: PinFilter;
@@ -49,15 +53,12 @@ export const ZOOMS = { world: 1.6, region: 4, town: 10, street: 14 };
 
 const WINDOW = Dimensions.get('window');
 
+// The time zone is a fair guess at the user's side of the world, and needs no permission.
+const HOME: Point = { lat: 30, lon: Math.min(180, -new Date().getTimezoneOffset() / 4) };
+
 export const useMapStore = create<MapState>(() => ({
-  camera: {
-    lat: 30,
-    // The time zone is a fair guess at the user's side of the world, and needs no permission.
-    lon: Math.min(180, -new Date().getTimezoneOffset() / 4),
-    zoom: ZOOMS.world,
-    tilt: DEFAULT_TILT,
-    bearing: 0,
-  },
+  camera: { ...HOME, zoom: ZOOMS.world, tilt: DEFAULT_TILT, bearing: 0 },
+  center: HOME,
   // Guesses, until the map is measured.
   size: { width: WINDOW.width, height: WINDOW.height * 0.9 },
   cover: { top: 120, right: 60, bottom: 70 },
@@ -69,7 +70,9 @@ export const useMapStore = create<MapState>(() => ({
 const { getState, setState } = useMapStore;
 
 export const rememberCamera = (camera: Camera): void => {
-  setState({ camera });
+  // A surface reports back each camera that the app asked for.
+  if (isSameCamera(camera, getState().camera)) return;
+  setState({ camera, center: centerOf({ ...getState(), camera }) });
   void saveCamera(camera);
 };
 
@@ -84,7 +87,7 @@ export const restoreMap = async (): Promise<void> => {
   const saved = await loadCamera();
   const box = saved ? null : await getPinBounds(EVERY_PIN);
   const camera = saved ?? (box ? frameBox(start, box, ZOOMS.town) : start.camera);
-  setState({ ...start, camera }, true);
+  setState({ ...start, camera, center: centerOf({ ...start, camera }) }, true);
 };
 
 export const fitBox = (box: WorldBox, maxZoom?: number): void =>
@@ -156,9 +159,11 @@ export const setCover = (measured: Partial<Cover>): void => {
 };
 
 /** After a save: the map will show the record's pin when the user comes back to it. */
-export const revealSaved = (point: Point | null): void => {
+export const revealSaved = (point: Point | null, isNew: boolean): void => {
   const { panel } = getState();
   // The open sheet may be about where the pin used to be.
   if (panel.kind === 'pin') closePanel();
-  if (point) bringIntoSight(point);
+  if (!point) return;
+  if (isNew) setPinFilter(EVERY_PIN);
+  bringIntoSight(point);
 };

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { boxOfRadius, frameBox, framePoint, showsClearly } from './framing';
+import { distanceKm } from './distance';
+import { boxOfRadius, centerOf, frameBox, framePoint, showsClearly } from './framing';
 import { cornersOf, toWorld } from './mercator';
 import { isInView } from './view';
 
@@ -25,6 +26,12 @@ test('a framed point is clear of the controls and the sheet', () =>
   holds(frames, points, fc.integer({ min: 4, max: 18 }), (frame, point, zoom) =>
     showsClearly({ ...frame, camera: framePoint(frame, point, zoom) }, [toWorld(point)]),
   ));
+
+test("a framed point is the map's centre", () =>
+  holds(frames, points, fc.integer({ min: 6, max: 18 }), (frame, point, zoom) => {
+    const center = centerOf({ ...frame, camera: framePoint(frame, point, zoom) });
+    expect(distanceKm(center, point)).toBeLessThan(0.001);
+  }));
 
 test('a framed radius shows whole, at the same tilt and bearing', () =>
   holds(frames, points, fc.constantFrom(1, 5, 25, 100), (frame, center, km) => {

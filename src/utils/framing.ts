@@ -47,16 +47,19 @@ const clearPart = ({ size, cover }: Frame) => {
   };
 };
 
-const centeredOn = (frame: Frame, target: WorldPoint, zoom: number): Camera => {
-  const { camera, size } = frame;
+const middleOf = (frame: Frame): WorldPoint => {
   const { left, right, top, bottom } = clearPart(frame);
-  const view = viewOf({ camera: { ...camera, zoom }, size });
-  const middle = view.toGround({ right: (left + right) / 2, down: (top + bottom) / 2 });
-  const center = fromWorld({
-    x: target.x - (middle.x - view.center.x),
-    y: target.y - (middle.y - view.center.y),
-  });
-  return { ...camera, ...center, zoom };
+  return viewOf(frame).toGround({ right: (left + right) / 2, down: (top + bottom) / 2 });
+};
+
+/** The ground in the middle of the uncovered map, which is what the user takes for its centre. */
+export const centerOf = (frame: Frame): Point => fromWorld(middleOf(frame));
+
+const centeredOn = (frame: Frame, target: WorldPoint, zoom: number): Camera => {
+  const camera = { ...frame.camera, zoom };
+  const [middle, eye] = [middleOf({ ...frame, camera }), toWorld(camera)];
+  const center = fromWorld({ x: target.x - (middle.x - eye.x), y: target.y - (middle.y - eye.y) });
+  return { ...camera, ...center };
 };
 
 /** Whether the points' markers all lie whole in the uncovered part of the map. */

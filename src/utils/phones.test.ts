@@ -116,3 +116,8 @@ test('a huge paste is refused by its length', () => {
   expect(cleanPhone(paste)).toBe(paste);
   expect(isDialable(paste)).toBe(false);
 });
+
+test('two numbers with a slash between are refused, not joined', () => {
+  expect(isValidPhone(cleanPhone('+49 30 5550100 / 5550101'))).toBe(false);
+  expect(cleanPhone('030 / 5550100')).toBe('030 5550100');
+});

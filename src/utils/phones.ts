@@ -5,6 +5,8 @@ import { toPlainFigures } from './digits';
 const MAX_LENGTH = 200;
 const MIN_DIGITS = 3;
 const MAX_DIGITS = 20;
+/** No number in the international plan has more digits. */
+const LONGEST_NUMBER = 15;
 /** The shortest national numbers have four digits, so no more are common to all forms. */
 const TAIL_DIGITS = 4;
 
@@ -38,7 +40,8 @@ export const cleanPhone = (text: string): string =>
         .replace(/^tel[:.]+[ /]*/i, '')
         .replace(/%(20|23|28|29|2B)/gi, decodeURIComponent)
         .replace(/[.·]/g, '-')
-        .replace(/[ /]+/g, ' ')
+        // In "030/5550100" the slash is a separator. After a whole number it starts another.
+        .replace(digitsOf(text).length > LONGEST_NUMBER ? / +/g : /[ /]+/g, ' ')
         .trim()
         .replace(/^\( ?\+ ?(\d+) ?\) ?/, '+$1 ')
         .replace(/^\+ /, '+')

@@ -5,6 +5,9 @@ test.each([
   [' Álvaro  REIS alvaro ', [{ text: 'alvaro' }, { text: 'reis' }]],
   ['ana 555-0100', [{ text: 'ana' }, { text: '555-0100', digits: '5550100' }]],
   ['+49 (0)30 - 5', [{ text: '+49', digits: '49' }, { text: '30' }, { text: '5' }]],
+  ['004930555', [{ text: '+4930555', digits: '4930555' }]],
+  ['0049', [{ text: '0049' }]],
+  ['Reis, Ana,', [{ text: 'reis' }, { text: 'ana' }]],
   ['-', [{ text: '-' }]],
   ['', []],
 ])('the words of "%s"', (text, words) => {

@@ -12,6 +12,9 @@ export interface SearchWord {
 }
 
 const PHONE_LIKE = /^[\d\s+()./-]+$/;
+const EXIT_CODE = /^\s*00(?=(?:\D*\d){7})/;
+// A comma after a word, as in "Reis, Ana", is not part of it.
+const WORD_GAP = /\s+|(?<=\p{L})[,;](?=\s|$)/u;
 const SNIPPET_LEAD = 24;
 
 export const toSearchWords = (text: string): SearchWord[] => {
@@ -20,8 +23,10 @@ export const toSearchWords = (text: string): SearchWord[] => {
   }
   const folded = fold(text);
   const isPhone = PHONE_LIKE.test(folded) && /\d/.test(folded);
-  // The "(0)" of "+49 (0)30" is in neither form of the number.
-  const words = (isPhone ? folded.replace('(0)', ' ') : folded).split(/\s+/);
+  // Neither form of a stored number has the "(0)" of "+49 (0)30" or the "00" of "0049 30".
+  const words = isPhone
+    ? folded.replace('(0)', ' ').replace(EXIT_CODE, '+').split(/\s+/)
+    : folded.split(WORD_GAP);
   return [...new Set(words)].flatMap((word) => {
     const digits = PHONE_LIKE.test(word) ? word.replace(/\D/g, '') : '';
     if (!word || (isPhone && !digits)) return [];

@@ -4,8 +4,8 @@ import { Animation, type YamapProps, type YamapRef } from 'react-native-yamap-pl
 
 import type { Camera } from '@/interfaces/geoInterfaces';
 import type { SurfaceProps } from '@/interfaces/mapInterfaces';
+import { isSameCamera } from '@/utils/sameCamera';
 
-import { isSameCamera } from '../sameCamera';
 import { fromYandexCamera, toYandexCamera, withinLimits } from './yandexCamera';
 
 const BOUNCE_BACK_MS = 200;

@@ -7,6 +7,8 @@ import { CALL_DIRECTIONS, type CallEntry } from '@/interfaces/recordInterfaces';
 import type { ScreenProps } from '@/interfaces/routeInterfaces';
 import { getCall, saveCall } from '@/services/callService';
 import { callForm, toCallDraft, type CallDraft } from '@/services/forms/callForm';
+import { clearArea, useAreaChoice } from '@/stores/areaStore';
+import { showNotice } from '@/stores/notices';
 import { t } from '@/translations/i18n';
 
 import EditorPage from '../editor/EditorPage';
@@ -27,6 +29,12 @@ const save = async (draft: CallDraft, stored: CallEntry | null): Promise<string 
   return contactId === undefined ? undefined : saveCall({ ...draft, contactId }, stored?.id);
 };
 
+// A call that the log then leaves out would look unsaved.
+const mentionArea = (): void => {
+  if (useAreaChoice.getState().kind === 'anywhere') return;
+  showNotice(t('area.mayHide'), { label: t('area.showAll'), onPress: clearArea });
+};
+
 const CallEditScreen = ({ navigation, route: { params } }: ScreenProps<'CallEdit'>) => (
   <Loaded answer={useEditedRecord<CallEntry>(getCall, params)}>
     {({ stored, start }) => (
@@ -34,7 +42,10 @@ const CallEditScreen = ({ navigation, route: { params } }: ScreenProps<'CallEdit
         rules={callForm(stored)}
         initial={toCallDraft(start)}
         save={(draft) => save(draft, stored)}
-        onSaved={() => navigation.goBack()}
+        onSaved={() => {
+          navigation.goBack();
+          if (!stored && !start.contactId) mentionArea();
+        }}
       >
         <CallerField />
         <FormChips name="direction" label={t('calls.direction')} options={DIRECTIONS} />

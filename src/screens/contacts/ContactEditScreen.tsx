@@ -21,7 +21,7 @@ const ContactEditScreen = ({ navigation, route: { params } }: ScreenProps<'Conta
         initial={toContactDraft(start)}
         save={(draft) => saveContact(draft, params.id)}
         onSaved={({ id, location }) => {
-          revealSaved(location);
+          revealSaved(location, !params.id);
           if (params.id) navigation.goBack();
           else navigation.replace('ContactDetail', { id });
         }}

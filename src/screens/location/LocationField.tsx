@@ -15,6 +15,7 @@ import type { LocationDraft, LocationPin } from '@/services/forms/locationForm';
 import { locateMe } from '@/services/positionService';
 import { findTownInAddress } from '@/services/townService';
 import { t } from '@/translations/i18n';
+import { parseLocation } from '@/utils/coordinates';
 
 import ChosenPin from './ChosenPin';
 import LocationMatchList from './LocationMatchList';
@@ -38,22 +39,28 @@ const LocationField = () => {
   const setAddress = (text: string): void =>
     setValue('location.address', text, { shouldDirty: true });
 
-  const setPin = (next: LocationPin | null, nextAddress?: string | null): void => {
-    const { location } = getValues();
-    const isAddressOfOldPin = location.pin !== null && typeof nextAddress !== 'string';
-    setDoubtedAddress(isAddressOfOldPin ? location.address : '');
-    if (typeof nextAddress === 'string') setAddress(nextAddress);
-    setValue('location.pin', next && { lat: next.lat, lon: next.lon, source: next.source }, {
-      shouldDirty: true,
-    });
+  const isStreetAddress =
+    search.trim() !== '' && !matches.point && !matches.problem && !matches.towns.length;
+
+  const setPin = ({ lat, lon, source }: LocationPin, foundAddress?: string | null): void => {
+    const nextAddress = foundAddress ?? (isStreetAddress ? search.trim() : null);
+    setDoubtedAddress(nextAddress === null ? getValues('location.address') : '');
+    if (nextAddress !== null) setAddress(nextAddress);
+    setValue('location.pin', { lat, lon, source }, { shouldDirty: true });
     onChange('');
     clearErrors('location');
   };
 
-  const takePosition = useAction(async () => setPin({ ...(await locateMe()), source: 'gps' }));
+  // Typed coordinates count as chosen, so they too move the pin away from its address.
+  const type = (text: string): void => {
+    if (parseLocation(text).kind === 'point') setDoubtedAddress(address);
+    onChange(text);
+  };
 
-  const isStreetAddress =
-    search.trim() !== '' && !matches.point && !matches.problem && !matches.towns.length;
+  // The address waits out of sight, in case another pin follows.
+  const removePin = (): void => setValue('location.pin', null, { shouldDirty: true });
+
+  const takePosition = useAction(async () => setPin({ ...(await locateMe()), source: 'gps' }));
 
   // A town's centre is only where the picker opens: the user says where the street is.
   const pickOnMap = useAction(async () => {
@@ -63,8 +70,10 @@ const LocationField = () => {
 
   const pick = (point: Point): void => {
     setPicker(null);
-    setPin({ ...point, source: 'mapPick' }, isStreetAddress ? search.trim() : undefined);
+    setPin({ ...point, source: 'mapPick' });
   };
+
+  const hasPoint = pin !== null || matches.point !== null;
 
   return (
     <View className="gap-2">
@@ -74,7 +83,7 @@ const LocationField = () => {
           label={t('location.title')}
           placeholder={t('location.hint')}
           value={search}
-          onChangeText={onChange}
+          onChangeText={type}
           onSubmitEditing={() => isStreetAddress && !matches.addresses.length && pickOnMap.run()}
         />
       </Labelled>
@@ -82,7 +91,7 @@ const LocationField = () => {
       {isStreetAddress && matches.isAddressSearchDown && (
         <Banner icon="cloud-off-outline" message={t('search.addressesDown')} />
       )}
-      {pin && <ChosenPin pin={pin} onRemove={() => setPin(null, '')} />}
+      {pin && <ChosenPin pin={pin} onRemove={removePin} />}
       <ButtonRow>
         <ActionButton
           className="max-w-full grow"
@@ -98,8 +107,8 @@ const LocationField = () => {
           onPress={takePosition.run}
         />
       </ButtonRow>
-      {pin && <FormText name="location.address" label={t('location.address')} />}
-      {address !== '' && address === doubtedAddress && (
+      {hasPoint && <FormText name="location.address" label={t('location.address')} />}
+      {hasPoint && address !== '' && address === doubtedAddress && (
         <Banner
           message={t('location.moved')}
           action={{ label: t('location.clearAddress'), onPress: () => setAddress('') }}

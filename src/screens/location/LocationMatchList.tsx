@@ -1,8 +1,8 @@
 import Section from '@/components/cards/Section';
 import SectionRow from '@/components/cards/SectionRow';
 import type { LocationMatches } from '@/hooks/useLocationMatches';
+import type { Town } from '@/interfaces/geoInterfaces';
 import type { Spot } from '@/stores/mapStore';
-import { t } from '@/translations/i18n';
 import { formatPoint } from '@/utils/coordinates';
 
 interface Props {
@@ -11,6 +11,9 @@ interface Props {
   /** A town's spot has a name; an address's has an address; coordinates have neither. */
   onChoose(spot: Spot): void;
 }
+
+const labelOf = ({ name, state, country }: Town): string =>
+  [name, state, country].filter(Boolean).join(', ');
 
 /** Typed coordinates, towns and addresses, as buttons. */
 const LocationMatchList = ({ matches: { point, towns, addresses }, title, onChoose }: Props) => {
@@ -21,6 +24,8 @@ const LocationMatchList = ({ matches: { point, towns, addresses }, title, onChoo
     name,
   }: Pick<Spot, 'lat' | 'lon'> & Partial<Spot>): void =>
     onChoose({ lat, lon, address, name, source: 'search' });
+  const hasNamesake = (town: Town): boolean =>
+    towns.some((other) => other !== town && labelOf(other) === labelOf(town));
   return (
     <Section title={title}>
       {point && (
@@ -30,7 +35,8 @@ const LocationMatchList = ({ matches: { point, towns, addresses }, title, onChoo
         <SectionRow
           key={formatPoint(town)}
           icon="city-variant-outline"
-          label={t('location.town', { ...town })}
+          label={labelOf(town)}
+          detail={hasNamesake(town) ? formatPoint(town) : null}
           onPress={() => choose(town)}
         />
       ))}

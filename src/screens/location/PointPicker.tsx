@@ -32,6 +32,7 @@ const PointPicker = ({ start, onPick, onClose }: Props) => {
   const map = useRef<MapHandle>(null);
   const [initialCamera] = useState((): Camera => ({
     ...useMapStore.getState().camera,
+    ...useMapStore.getState().center,
     ...(start && { lat: start.lat, lon: start.lon, zoom: ZOOMS.town + 1 }),
     tilt: 0,
     bearing: 0,

@@ -27,7 +27,12 @@ interface Resolved {
   origin: Origin;
 }
 
-const resolve = (scope: HereScope, viewport: Viewport, me: Point | null): Resolved => {
+const resolve = (
+  scope: HereScope,
+  viewport: Viewport,
+  center: Point,
+  me: Point | null,
+): Resolved => {
   if (scope.kind === 'radius') {
     const { name } = scope.center;
     const title = name ? t('here.around', { name }) : t('here.aroundMe');
@@ -40,19 +45,18 @@ const resolve = (scope: HereScope, viewport: Viewport, me: Point | null): Resolv
       origin: scope.point,
     };
   }
-  const { lat, lon } = viewport.camera;
   const origin =
-    me && isInView(viewport, me) ? me : { lat, lon, name: t('area.origins.mapCenter') };
+    me && isInView(viewport, me) ? me : { ...center, name: t('area.origins.mapCenter') };
   return { title: t('here.title'), area: { kind: 'view', viewport }, origin };
 };
 
 /** Who and what is in the view, a radius or a cluster, with what was last said. */
 const HerePanel = ({ scope }: { scope: HereScope }) => {
-  const { camera, size, filter } = useMapStore();
+  const { camera, size, center, filter } = useMapStore();
   const me = useStore(myPosition);
   const now = new Date(useNow()).toISOString();
   const openRecord = useOpenRecord();
-  const { title, area, origin } = resolve(scope, { camera, size }, me);
+  const { title, area, origin } = resolve(scope, { camera, size }, center, me);
   const counts = useNearbyCounts(area);
   const paged = usePagedQuery(
     listNearby,

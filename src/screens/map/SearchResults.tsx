@@ -8,11 +8,13 @@ import CallCard from '@/components/cards/CallCard';
 import PinCard from '@/components/cards/PinCard';
 import Banner from '@/components/feedback/Banner';
 import FieldError from '@/components/inputs/FieldError';
+import { useLatest } from '@/hooks/useLatest';
 import { useLocationMatches } from '@/hooks/useLocationMatches';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { useQuery } from '@/hooks/useQuery';
 import type { Summary } from '@/interfaces/queryInterfaces';
 import { searchLibrary } from '@/services/mapService';
+import { findTownInAddress } from '@/services/townService';
 import { openPanel, showPin, ZOOMS, type Spot } from '@/stores/mapStore';
 import { t } from '@/translations/i18n';
 import { describeError } from '@/utils/errors';
@@ -30,6 +32,10 @@ const SearchResults = ({ text, onDone }: { text: string; onDone(): void }) => {
   const limit = expanded.text === text ? expanded.limit : FIRST_RESULTS;
   const { data: found, error, isCurrent } = useQuery(searchLibrary, text, limit + 1);
   const matches = useLocationMatches(text);
+  // With no address found, its town is the next best thing.
+  const isUnmatched = matches.isAddressSearchDown && !matches.towns.length;
+  const named = useLatest(isUnmatched ? text : null, () => findTownInAddress(text));
+  const towns = isUnmatched && named.isCurrent && named.data ? [named.data] : matches.towns;
   const isLocation = matches.point !== null || matches.problem !== null;
 
   const finish = (): void => {
@@ -87,7 +93,7 @@ const SearchResults = ({ text, onDone }: { text: string; onDone(): void }) => {
             <FieldError message={matches.problem} />
             <LocationMatchList
               title={t('search.elsewhere')}
-              matches={matches}
+              matches={{ ...matches, towns }}
               onChoose={chooseSpot}
             />
             {matches.isAddressSearchDown && (

@@ -30,7 +30,7 @@ const PlaceEditScreen = ({ navigation, route: { params } }: ScreenProps<'PlaceEd
             initial={toPlaceDraft({ categoryId: neutral?.id, ...start })}
             save={(draft) => savePlace(draft, params.id)}
             onSaved={({ id, location }) => {
-              revealSaved(location);
+              revealSaved(location, !params.id);
               if (params.id) navigation.goBack();
               else navigation.replace('PlaceDetail', { id });
             }}

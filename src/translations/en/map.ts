@@ -53,6 +53,8 @@ export default {
     origins: { me: 'me', mapCenter: 'the centre' },
     town: 'Town',
     summary: '{{radius}} around {{origin}}',
+    mayHide: 'Saved. The Area filter may be hiding this call.',
+    showAll: 'Show all',
   },
   location: {
     title: 'Location',
@@ -62,7 +64,6 @@ export default {
     noDistance: '—',
     distanceFrom: '{{distance}} from {{origin}}',
     near: 'near {{town}}',
-    town: '{{name}}, {{country}}',
     none: 'No location yet',
     pickOnMap: 'Pick on map',
     keepAsAddress: 'Keep as address and pick on map',

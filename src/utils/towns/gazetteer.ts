@@ -9,7 +9,7 @@ export interface TownData {
   /** Indexes into `regions`. */
   region: number[];
   /** A country or a US state, with the keys of the names that may follow a town in it. */
-  regions: { country: string; names: string[] }[];
+  regions: { country: string; state?: string; names: string[] }[];
   /** "|key=town|key=town|", likeliest first, with each town's index in base 36. */
   namesByInitial: Record<string, string>;
 }
@@ -33,6 +33,7 @@ export const createGazetteer = (data: TownData): Gazetteer => {
   const towns = data.name.map((name, index) => ({
     name,
     country: regionOf(index).country,
+    state: regionOf(index).state,
     lat: data.lat[index]!,
     lon: data.lon[index]!,
     population: data.population[index]!,
