@@ -151,6 +151,10 @@ const checkConfiguredTiles = async (url) => {
   const metres = await readElevation(LHASA);
   assert(metres > 3000 && metres < 6000, `The fallback puts Lhasa at ${metres} m.`);
 
+  await send('setCamera', over(SPAIN, 2));
+  const [fromAfar] = await readPixels(SPAIN);
+  assert(!isMagenta(fromAfar), 'Configured tiles cover bundled imagery that is as sharp.');
+
   assert.deepEqual([...requests.filter((request) => !request.startsWith(origin)), ...errors], []);
   await page.close();
 };

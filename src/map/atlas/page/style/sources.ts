@@ -45,6 +45,12 @@ const townFeatures = ({ towns, pins, camera }: Scene): Feature[] => {
   );
 };
 
+/**
+ * The first zoom at which 256 px tiles are sharper than the bundled imagery. A failed tile gives
+ * way to its parents, and one from farther out would cover the bundled imagery with a blur.
+ */
+const MIN_CONFIGURED_IMAGERY_ZOOM = MAX_TILE_ZOOM.imagery + 2;
+
 const CONFIGURED_TERRAIN: SourceSpecification = {
   type: 'raster-dem',
   encoding: 'terrarium',
@@ -77,7 +83,12 @@ export const buildSources = (scene: Scene): Record<string, SourceSpecification> 
     : { type: 'raster-dem', ...bundled('relief'), tileSize: TILE_SIZE / 2, encoding: 'terrarium' },
   ...(scene.terrainTileUrl && { slopes: CONFIGURED_TERRAIN }),
   ...(scene.imageryTileUrl && {
-    configuredImagery: { type: 'raster', tiles: [scene.imageryTileUrl], tileSize: 256 },
+    configuredImagery: {
+      type: 'raster',
+      tiles: [scene.imageryTileUrl],
+      tileSize: 256,
+      minzoom: MIN_CONFIGURED_IMAGERY_ZOOM,
+    },
   }),
   route: collection(
     scene.route.length > 1
