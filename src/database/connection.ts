@@ -1,55 +1,63 @@
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 import type { Sql } from 'sql-template-tag';
 
 import { createQueue } from '@/utils/serialQueue';
 
 import { inTransaction, type Db } from './db';
 import { migrate } from './migrate';
+import { createStatementCache } from './statementCache';
 
 type Work<T> = (db: Db) => Promise<T>;
 
-const toDb = (file: SQLiteDatabase): Db => {
-  const all = async <T>(query: Sql): Promise<T[]> => {
-    const statement = await file.prepareAsync(query.sql);
-    try {
-      const result = await statement.executeAsync<T>(query.values as SQLiteBindValue[]);
-      return await result.getAllAsync();
-    } finally {
-      // Finalizing a failed statement fails too, and on the web that would hide the cause.
-      await statement.finalizeAsync().catch(() => undefined);
-    }
-  };
+interface Connection extends Db {
+  close(): Promise<void>;
+}
+
+const connect = async (name: string): Promise<Connection> => {
+  const file = await openDatabaseAsync(name);
+  const statements = createStatementCache({
+    prepare: (source) => file.prepareAsync(source),
+    finalize: (statement) => statement.finalizeAsync(),
+  });
+  const all = <T>({ sql, values }: Sql): Promise<T[]> =>
+    statements.lend(sql, async (statement) =>
+      (await statement.executeAsync<T>(values as SQLiteBindValue[])).getAllAsync(),
+    );
   return {
     all,
     run: async (query) => void (await all(query)),
-    exec: (statements) => file.execAsync(statements),
+    exec: (source) => file.execAsync(source),
+    async close() {
+      await statements.clear();
+      await file.closeAsync();
+    },
   };
 };
 
 // Reads queue with writes: on one connection they would otherwise see uncommitted rows.
 const enqueue = createQueue();
-let open: SQLiteDatabase | undefined;
+let open: Connection | undefined;
 
 /** Opens and migrates the database. One that cannot be used is closed again, unchanged. */
 export const openDatabase = (name: string, seed: Work<void>): Promise<void> =>
   enqueue(async () => {
-    await open?.closeAsync();
+    await open?.close();
     open = undefined;
-    const file = await openDatabaseAsync(name);
+    const connection = await connect(name);
     try {
-      await migrate(toDb(file), seed);
+      await migrate(connection, seed);
     } catch (error) {
-      await file.closeAsync();
+      await connection.close();
       throw error;
     }
-    open = file;
+    open = connection;
   });
 
 /** Runs work with the database to itself, outside a transaction. */
 export const withDatabase = <T>(work: Work<T>): Promise<T> =>
   enqueue(() => {
     if (!open) throw new Error('The database is not open');
-    return work(toDb(open));
+    return work(open);
   });
 
 export const withTransaction = <T>(work: Work<T>): Promise<T> =>

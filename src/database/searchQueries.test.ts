@@ -104,6 +104,18 @@ test('names come first, and among them those that start with the text', async ()
   expect(await search('rose', 3)).toEqual(ranked.slice(0, 3));
 });
 
+test('typing on gives back the hits that were loaded, and loads the new ones', async () => {
+  await openWith({
+    contacts: ['Roa', 'Rosa', 'Rose'].map((name) => contact(name)),
+    places: [place('Rosary'), place('Rosemary')],
+  });
+  const find = createSearch();
+  const [, rosa] = await ask(find, 'ro', 4);
+  const narrowed = await ask(find, 'ros', 4);
+  expect(narrowed[0]).toBe(rosa);
+  expect(narrowed).toEqual(await ask(createSearch(), 'ros', 4));
+});
+
 describe('results and their order agree with a plain scan', () => {
   const library = mixedLibrary();
   const scan = scanOf(library);

@@ -12,19 +12,22 @@ import {
   placeCondition,
 } from './conditions';
 import { listOf, type Db } from './db';
-import { refsOf, TABLES, toSummaries, withSummaries } from './summaries';
+import { forEachRef, refsOf, summaryOf, TABLES } from './summaries';
 
 const LAST_CHARACTER = '\u{10ffff}';
-const KINDS: Summary['kind'][] = ['contact', 'place', 'call'];
+const SUMMARY = summaryOf(['contact', 'place', 'call']);
 
 interface Tier {
   kind: Summary['kind'];
   rank: number;
   condition: Sql;
+  /** Whether it holds only hits of the last answer, whose summaries are at hand. */
+  isLoaded?: boolean;
 }
 
 /** `key` is the hit's value in the column that orders its tier. */
-type Hit = Pick<Tier, 'kind' | 'rank'> & { row: number; key: string; json: string };
+type Ref = Pick<Tier, 'kind' | 'rank'> & { row: number; key: string };
+type Hit = Ref & { summary: Summary };
 
 const BY_NAME = { key: raw('sort_key'), direction: raw('ASC'), reaches: raw('>=') };
 const NEWEST_FIRST = { key: raw('started_at'), direction: raw('DESC'), reaches: raw('<=') };
@@ -54,7 +57,7 @@ const narrowed = (tier: Tier, condition: Sql): Tier => ({
 
 const among = (hits: Hit[], tier: Tier): Tier[] => {
   const rows = hits.filter(({ kind }) => kind === tier.kind).map(({ row }) => row);
-  return rows.length ? [narrowed(tier, sql`rowid IN ${listOf(rows)}`)] : [];
+  return rows.length ? [{ ...narrowed(tier, sql`rowid IN ${listOf(rows)}`), isLoaded: true }] : [];
 };
 
 /** Typing on can only lose a hit or move it to a later tier, so what was read has no new ones. */
@@ -67,15 +70,25 @@ const unreadPart = (tier: Tier, hits: Hit[], stoppedAt?: Hit): Tier[] => {
 };
 
 /** SQLite reads the tiers in turn, and stops at the last hit that is asked for. */
-const queryHits = async (db: Db, tiers: Tier[], limit: number): Promise<Hit[]> => {
+const queryHits = async (db: Db, tiers: Tier[], limit: number, loaded: Hit[]): Promise<Hit[]> => {
   if (!tiers.length) return [];
-  const refs = tiers.map(({ kind, rank, condition }) => {
+  const refs = tiers.map(({ kind, rank, condition, isLoaded }) => {
     const { key, direction } = ORDERS[kind];
     return sql`SELECT * FROM (
-      ${refsOf(kind)}, ${rank} AS rank, ${key} AS key FROM ${raw(TABLES[kind])} WHERE ${condition}
-      ORDER BY ${key} ${direction} LIMIT +${limit})`;
+      ${refsOf(kind)}, ${rank} AS rank, ${key} AS key, ${isLoaded ? 1 : 0} AS isLoaded
+      FROM ${raw(TABLES[kind])} WHERE ${condition} ORDER BY ${key} ${direction} LIMIT +${limit})`;
   });
-  return db.all(withSummaries(KINDS, sql`${join(refs, ' UNION ALL ')} LIMIT +${limit}`));
+  const rows = await db.all<Ref & { json: string | null }>(
+    forEachRef(
+      sql`${join(refs, ' UNION ALL ')} LIMIT +${limit}`,
+      sql`kind, row, rank, key, iif(isLoaded, NULL, ${SUMMARY}) AS json`,
+    ),
+  );
+  const summaries = new Map(loaded.map(({ kind, row, summary }) => [kind + row, summary]));
+  return rows.map(({ kind, row, rank, key, json }) => {
+    const summary = json === null ? summaries.get(kind + row)! : (JSON.parse(json) as Summary);
+    return { kind, row, rank, key, summary };
+  });
 };
 
 /** A search that builds on its last answer, so make a new one when the records change. */
@@ -88,8 +101,8 @@ export const createSearch = () => {
     const tiers = tiersFor(text).flatMap((tier) =>
       earlier ? unreadPart(tier, earlier.hits, earlier.stoppedAt) : tier,
     );
-    const hits = await queryHits(db, tiers, limit);
+    const hits = await queryHits(db, tiers, limit, earlier?.hits ?? []);
     last = { text, hits, stoppedAt: hits[limit - 1] };
-    return toSummaries(hits);
+    return hits.map(({ summary }) => summary);
   };
 };

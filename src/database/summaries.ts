@@ -55,23 +55,26 @@ const SHAPES: Record<Kind, string> = { contact: CONTACT, place: PLACE, call: CAL
 export const refsOf = (kind: Kind): Sql =>
   raw(`SELECT '${kind}' AS kind, ${TABLES[kind]}.rowid AS row`);
 
-/** Adds to each of a query's refs its summary as `json`, in the same statement and order. */
-export const withSummaries = (kinds: Kind[], refs: Sql): Sql => {
+/** The summary, as JSON, of a ref that is of one of these kinds. */
+export const summaryOf = (kinds: Kind[]): Sql => {
   const shapes = kinds.map(
     (kind) => `WHEN '${kind}' THEN (SELECT ${SHAPES[kind]} FROM ${TABLES[kind]} WHERE rowid = row)`,
   );
-  return sql`WITH refs AS MATERIALIZED (${refs})
-    SELECT *, CASE kind ${raw(shapes.join(' '))} END AS json FROM refs`;
+  return raw(`CASE kind ${shapes.join(' ')} END`);
 };
 
-export const toSummaries = <K extends Kind>(rows: { json: string }[]): SummaryOf<K>[] =>
-  rows.map(({ json }) => JSON.parse(json) as SummaryOf<K>);
+/** Chooses the refs, then works out `columns` for each, in the same statement and order. */
+export const forEachRef = (refs: Sql, columns: Sql): Sql =>
+  sql`WITH refs AS MATERIALIZED (${refs}) SELECT ${columns} FROM refs`;
 
 export const selectSummaries = async <K extends Kind>(
   db: Db,
   kinds: K[],
   refs: Sql,
-): Promise<SummaryOf<K>[]> => toSummaries(await db.all(withSummaries(kinds, refs)));
+): Promise<SummaryOf<K>[]> => {
+  const rows = await db.all<{ json: string }>(forEachRef(refs, sql`${summaryOf(kinds)} AS json`));
+  return rows.map(({ json }) => JSON.parse(json) as SummaryOf<K>);
+};
 
 export const findSummary = async <K extends Kind>(
   db: Db,
