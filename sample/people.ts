@@ -78,8 +78,6 @@ export const createPhoneBook = (random: Random): (() => string) => {
 
 /** An address at the domain kept for examples, for a name in Latin letters. */
 export const toEmail = (name: string): string | null => {
-  const words = fold(name)
-    .replace(/'/g, '')
-    .match(/[a-z]+/g);
+  const words = fold(name).match(/[a-z]+/g);
   return words && `${words.join('.')}@example.com`;
 };

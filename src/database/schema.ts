@@ -121,5 +121,21 @@ CREATE TABLE reminders (
 CREATE INDEX reminders_open ON reminders (due_at, call_id) WHERE state = 'scheduled';
 `;
 
+const dropApostrophes = (table: string, ...columns: string[]): string => {
+  const without = (column: string): string =>
+    `${column} = replace(replace(replace(replace(${column}, '''', ''), '\`', ''), 'ʻ', ''), 'ʼ', '')`;
+  return `UPDATE ${table} SET ${columns.map(without).join(', ')}
+    WHERE ${columns[0]} GLOB '*[''\`ʻʼ]*';`;
+};
+
+// Folded text holds no apostrophes.
+const VERSION_2 = [
+  dropApostrophes('groups', 'folded_name'),
+  dropApostrophes('categories', 'folded_name'),
+  dropApostrophes('contacts', 'search_text', 'folded_name', 'sort_key'),
+  dropApostrophes('places', 'search_text', 'folded_name', 'sort_key'),
+  dropApostrophes('calls', 'search_text'),
+].join('\n');
+
 /** Migration n takes a database from version n to n + 1. A released one is never edited. */
-export const MIGRATIONS: string[] = [VERSION_1];
+export const MIGRATIONS: string[] = [VERSION_1, VERSION_2];

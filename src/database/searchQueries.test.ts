@@ -25,7 +25,7 @@ import { createSearch } from './searchQueries';
 const search = async (text, limit = 50, find = createSearch()) =>
   idsOf(await ask(find, text, limit));
 
-describe('search forgives case and accents, and has no wildcards', () => {
+describe('search forgives case, accents and apostrophes, and has no wildcards', () => {
   const NAMES = Object.entries({
     alvaro: 'Álvaro',
     laetitia: 'Lætitia',
@@ -38,9 +38,13 @@ describe('search forgives case and accents, and has no wildcards', () => {
     '*': 'x*y',
     '#': 'Flat #2',
     '[a]': 'Gate [A]',
-    "'": 'O’Brien',
+    obrien: 'O’Brien',
+    "o'brien": 'O’Brien',
+    'd’arcy': 'Darcy',
+    hawaii: 'Hawaiʻi',
+    '"': 'The “Ritz”',
   });
-  const names = [...NAMES.map(([, name]) => name), 'axb', '500 Club'];
+  const names = [...new Set(NAMES.map(([, name]) => name)), 'axb', '500 Club'];
   beforeAll(() => openWith({ contacts: names.map((name) => contact(name)) }));
 
   test.each(NAMES)('%s finds only %s', async (text, name) => {

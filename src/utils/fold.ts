@@ -11,8 +11,6 @@ const PLAIN_FORMS: Record<string, string> = {
   ł: 'l',
   ø: 'o',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
   '“': '"',
   '”': '"',
   '‐': '-',
@@ -21,12 +19,13 @@ const PLAIN_FORMS: Record<string, string> = {
   '−': '-',
 };
 const SPECIAL = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+// People leave these out, and keyboards differ on which to type.
+const APOSTROPHES = /['`‘’ʻʼ]/g;
 const ASCII = /^[\t\n -~]*$/;
 // Accents of Latin, Greek and Cyrillic, vowel points of Hebrew and Arabic, and invisible marks.
 const IGNORED = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|\ufe0f|\p{Cf}|\0/gu;
 
-/** Text as search and sorting compare it: without case, accents or invisible marks. */
-export const fold = (text: string): string =>
+const toPlainLetters = (text: string): string =>
   ASCII.test(text)
     ? text.toLowerCase()
     : text
@@ -36,3 +35,6 @@ export const fold = (text: string): string =>
         .replace(IGNORED, '')
         .replace(SPECIAL, (letter) => PLAIN_FORMS[letter] ?? letter)
         .normalize('NFC');
+
+/** Text as search and sorting compare it: without case, accents, apostrophes or invisible marks. */
+export const fold = (text: string): string => toPlainLetters(text).replace(APOSTROPHES, '');

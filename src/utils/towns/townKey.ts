@@ -3,6 +3,5 @@ import { fold } from '../fold';
 /** A name as the town index holds it: folded words, one space apart, with no punctuation. */
 export const townKey = (text: string): string =>
   fold(text)
-    .replace(/['`ʻʼ]/g, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim();
