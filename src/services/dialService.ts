@@ -17,12 +17,13 @@ import type { CallEntry } from '@/interfaces/recordInterfaces';
 import { t } from '@/translations/i18n';
 import { advance, LEAVE_WITHIN_MS, type CallEvent, type CallTimes } from '@/utils/callFlow';
 import { UserError } from '@/utils/errors';
-import { cleanPhone, isDialable, toTelUrl } from '@/utils/phones';
+import { toTelUrl } from '@/utils/phones';
 import { createQueue } from '@/utils/serialQueue';
 
 import { track } from './analyticsService';
 import { saveCall } from './callService';
 import type { CallDraft } from './forms/callForm';
+import { dialedRule, parseForm } from './forms/fieldRules';
 import { changeRecords } from './libraryService';
 
 export interface PendingCall {
@@ -86,8 +87,8 @@ const report = (type: CallEvent['type']): void => {
 /** Stores a pending entry, then opens the phone app. Does nothing while another is pending. */
 export const dial = (typedNumber: string, contactId: string | null): Promise<void> =>
   enqueue(async () => {
-    const number = cleanPhone(typedNumber);
-    if (!isDialable(number)) throw new UserError(t('invalid.phone'));
+    const number = parseForm(dialedRule, typedNumber);
+    if (!number) throw new UserError(t('invalid.phone'));
     if (dialState.getState().pending) return;
 
     const times = { dialedAt: Date.now(), leftAt: null, returnedAt: null };

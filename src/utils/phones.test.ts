@@ -4,6 +4,7 @@ import examples from 'libphonenumber-js/examples.mobile.json';
 
 import {
   cleanPhone,
+  holdsTwoNumbers,
   isDialable,
   isSameNumber,
   isValidPhone,
@@ -87,6 +88,8 @@ test.each(getCountries())("%s's example mobile number works in both forms", (reg
   const international = cleanPhone(example.formatInternational());
 
   expect([national, international].every(isValidPhone)).toBe(true);
+  expect(holdsTwoNumbers(international, region)).toBe(false);
+  expect(holdsTwoNumbers(`${international} +49 30 5550100`, region)).toBe(true);
   expect(toTelUrl(international)).toBe(example.getURI());
   expect(toTelUrl(national)).toBe(`tel:${digits(example.formatNational())}`);
   expect(phoneTail(national)).toBe(phoneTail(international));
@@ -120,4 +123,17 @@ test('a huge paste is refused by its length', () => {
 test('two numbers with a slash between are refused, not joined', () => {
   expect(isValidPhone(cleanPhone('+49 30 5550100 / 5550101'))).toBe(false);
   expect(cleanPhone('030 / 5550100')).toBe('030 5550100');
+});
+
+test.each([
+  ['912 345 678\n913 456 789', 'PT', true],
+  ['(415) 555-0100 (415) 555-0101', 'US', true],
+  ['030 5550100, 030 5550101', 'DE', true],
+  ['+49 30 5550100 / 030 5550101', 'US', true],
+  ['+351 912 345 678 +351 913 456 789', undefined, true],
+  ['030 5550 0305550', 'DE', false],
+  ['0049 30 5550 0305550', 'DE', false],
+  ['1234 5678 9012 3456 7890', 'US', false],
+])('%j in %s holds two numbers: %s', (text, region, expected) => {
+  expect(holdsTwoNumbers(cleanPhone(text), region)).toBe(expected);
 });

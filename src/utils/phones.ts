@@ -12,6 +12,8 @@ const TAIL_DIGITS = 4;
 
 const PHONE = /^\+?[\d ()-]+$/;
 const KEYPAD_CODE = /^(?=.*[*#])(?=.*\d)[\d*#+ ()-]+$/;
+const EXIT_CODE = /^(00|011)/;
+const NUMBER_GAP = /[ ,;/|]+/g;
 const TRUNK_ZERO = /^(\+|00)(\d{1,3})[ -]*\(0\)[ -]*(.*)$/;
 
 const digitsOf = (number: string) => number.replace(/\D/g, '');
@@ -58,6 +60,17 @@ export const isValidPhone = (cleaned: string): boolean => {
 /** A valid phone, or a keypad code such as *101#. */
 export const isDialable = (cleaned: string): boolean =>
   isValidPhone(cleaned) || (cleaned.length <= MAX_LENGTH && KEYPAD_CODE.test(cleaned));
+
+/** Whether it has more digits than any one number, and parts into two that could be dialled. */
+export const holdsTwoNumbers = (cleaned: string, region: string | undefined): boolean => {
+  if (cleaned.length > MAX_LENGTH) return false;
+  if (digitsOf(cleaned.replace(EXIT_CODE, '')).length <= LONGEST_NUMBER) return false;
+  return [...cleaned.matchAll(NUMBER_GAP)].some(({ 0: gap, index }) => {
+    const first = parse(cleaned.slice(0, index), region);
+    const second = parse(cleaned.slice(index + gap.length), first?.country ?? region);
+    return first?.isValid() && second?.isValid();
+  });
+};
 
 export const toTelUrl = (cleaned: string): string => `tel:${keysOf(cleaned).replace(/#/g, '%23')}`;
 

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { CALL_DIRECTIONS, CALL_OUTCOMES, type CallEntry } from '@/interfaces/recordInterfaces';
 import { t } from '@/translations/i18n';
 import { formatDuration, MAX_DURATION_SEC, parseDuration } from '@/utils/duration';
-import { cleanPhone, isDialable } from '@/utils/phones';
 
-import { noteRule } from './fieldRules';
+import { dialedRule, noteRule } from './fieldRules';
 
 const durationRule = z
   .string()
@@ -20,10 +19,7 @@ export const openDueAt = (call: Partial<CallEntry> | null): string | null =>
 
 const fields = z.object({
   contactId: z.string().nullable(),
-  number: z
-    .string()
-    .transform(cleanPhone)
-    .refine((number) => !number || isDialable(number), t('invalid.phone')),
+  number: dialedRule,
   direction: z.enum(CALL_DIRECTIONS),
   startedAt: instantRule,
   duration: durationRule,

@@ -89,6 +89,11 @@ test.each(['ana', 'ana@example', 'a b@example.com', 'a@@example.com', 'a..b@exam
   (typed) => expect(() => FIELDS.email(typed)).toThrow('name@example.com'),
 );
 
+test.each(['phone', 'callNumber'])('two numbers pasted as one %s are named as such', (field) => {
+  expect(() => FIELDS[field]('415 555 0100\n415 555 0101')).toThrow('two numbers');
+  expect(FIELDS[field]('1234 5678 9012 3456 7890')).toBe('1234 5678 9012 3456 7890');
+});
+
 test('a contact holds 5 phones, and a place 10 photos', () => {
   const phones = (count) => contact({ phones: Array(count).fill({ number: '112' }) }).phones;
   const photos = (count) => place({ photos: Array(count).fill({ name: 'a.jpg' }) }).photos;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { deviceRegion } from '@/device/system';
 import { t } from '@/translations/i18n';
 import { UserError } from '@/utils/errors';
-import { cleanPhone, isValidPhone } from '@/utils/phones';
+import { cleanPhone, holdsTwoNumbers, isDialable, isValidPhone } from '@/utils/phones';
 import { cleanLine, cleanText, fitsIn } from '@/utils/text';
 
 export const LIMITS = { name: 100, label: 40, note: 5000, address: 300, phones: 5, photos: 10 };
@@ -27,10 +28,17 @@ export const nameRule = (limit: number): z.ZodType<string, string> =>
 export const noteRule = limitedText(LIMITS.note, cleanText);
 
 /** Empty is allowed: a form decides whether it needs the number. */
-export const phoneRule = z
-  .string()
-  .transform(cleanPhone)
-  .refine((phone) => !phone || isValidPhone(phone), t('invalid.phone'));
+const numberRule = (isAllowed: (cleaned: string) => boolean): z.ZodType<string, string> =>
+  z
+    .string()
+    .transform(cleanPhone)
+    .refine((number) => !holdsTwoNumbers(number, deviceRegion()), t('invalid.twoPhones'))
+    .refine((number) => !number || isAllowed(number), t('invalid.phone'));
+
+export const phoneRule = numberRule(isValidPhone);
+
+/** A call's number may be a keypad code too. */
+export const dialedRule = numberRule(isDialable);
 
 const EMAIL =
   /^(?!\.)(?!.*\.\.)[^\s@<>()[\]\\,;:"]+(?<!\.)@(?:[\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u;

@@ -31,6 +31,7 @@ export default {
     tooLong: 'Use at most {{limit}} characters.',
     searchTooLong: 'Search for at most {{limit}} characters.',
     phone: 'Use 3 to 20 digits, with an optional + first and only spaces, -, ( or ) between.',
+    twoPhones: 'This looks like two numbers. Enter one at a time.',
     tooManyPhones: 'A contact holds up to {{limit}} phones.',
     tooManyPhotos: 'A place holds up to {{limit}} photos. Remove some to save.',
     email: 'Enter an address like name@example.com.',
