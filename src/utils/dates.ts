@@ -17,17 +17,7 @@ export const formatDay = (iso: string, now: number): string => {
   );
 };
 
-export const formatTime = (iso: string): string => format(parseISO(iso), 'HH:mm');
-
-export const formatMoment = (iso: string, now: number): string =>
-  `${formatDay(iso, now)}, ${formatTime(iso)}`;
-
 /** The local calendar day, as yyyy-MM-dd. */
 export const toCalendarDay = (date: Date): string => format(date, 'yyyy-MM-dd');
 
 export const isDue = (dueAt: string, now: number): boolean => Date.parse(dueAt) <= now;
-
-export const describeFollowUp = (dueAt: string, now: number): string =>
-  t(isDue(dueAt, now) ? 'reminders.overdueAt' : 'reminders.dueAt', {
-    when: formatMoment(dueAt, now),
-  });

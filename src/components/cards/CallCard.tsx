@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { formatMoment, formatTime } from '@/device/timeFormat';
 import type { CallSummary } from '@/interfaces/queryInterfaces';
 import { openDueAt } from '@/services/forms/callForm';
 import { useNow } from '@/stores/clockStore';
-import { formatMoment, formatTime } from '@/utils/dates';
 import { snippetOf } from '@/utils/searchWords';
 
 import AppText from '../base/AppText';

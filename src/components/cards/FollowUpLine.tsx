@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
+import { describeFollowUp } from '@/device/timeFormat';
 import { useNow } from '@/stores/clockStore';
-import { describeFollowUp, isDue } from '@/utils/dates';
+import { isDue } from '@/utils/dates';
 
 import AppText from '../base/AppText';
 import Icon from '../base/Icon';

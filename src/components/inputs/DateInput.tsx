@@ -3,10 +3,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { Platform, View } from 'react-native';
 
+import { formatMoment } from '@/device/timeFormat';
 import { useNow } from '@/stores/clockStore';
 import { useTheme } from '@/theme/useTheme';
 import { t } from '@/translations/i18n';
-import { formatDay, formatMoment, toCalendarDay } from '@/utils/dates';
+import { formatDay, toCalendarDay } from '@/utils/dates';
 
 import ActionButton from '../buttons/ActionButton';
 import type { DateInputProps } from './dateInputInterfaces';

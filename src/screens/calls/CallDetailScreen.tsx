@@ -6,13 +6,13 @@ import { callerOf, describeCall } from '@/components/cards/callLabels';
 import NoteSection from '@/components/cards/NoteSection';
 import Loaded from '@/components/feedback/Loaded';
 import ScrollPage from '@/components/layout/ScrollPage';
+import { formatMoment } from '@/device/timeFormat';
 import { useDial } from '@/hooks/useDial';
 import { useQuery } from '@/hooks/useQuery';
 import type { ScreenProps } from '@/interfaces/routeInterfaces';
 import { deleteCall, getCall } from '@/services/callService';
 import { useNow } from '@/stores/clockStore';
 import { t } from '@/translations/i18n';
-import { formatMoment } from '@/utils/dates';
 
 import RecordActions from '../editor/RecordActions';
 import CallerSection from './CallerSection';

@@ -8,13 +8,14 @@ import SectionRow from '@/components/cards/SectionRow';
 import Banner from '@/components/feedback/Banner';
 import { notifier } from '@/device/notifier';
 import { openExactAlarmSettings } from '@/device/system';
+import { formatMoment } from '@/device/timeFormat';
 import { useAction } from '@/hooks/useAction';
 import type { Reminder } from '@/interfaces/recordInterfaces';
 import { endReminder } from '@/services/callService';
 import { remindersWillAlert } from '@/services/reminderService';
 import { useNow } from '@/stores/clockStore';
 import { t } from '@/translations/i18n';
-import { formatMoment, isDue } from '@/utils/dates';
+import { isDue } from '@/utils/dates';
 
 import SilentRemindersBanner from './SilentRemindersBanner';
 

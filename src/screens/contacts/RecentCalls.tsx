@@ -4,6 +4,7 @@ import { describeCall, DIRECTION_ICONS } from '@/components/cards/callLabels';
 import Icon from '@/components/base/Icon';
 import Section from '@/components/cards/Section';
 import SectionRow from '@/components/cards/SectionRow';
+import { formatMoment } from '@/device/timeFormat';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { useQuery } from '@/hooks/useQuery';
 import type { ContactSummary } from '@/interfaces/queryInterfaces';
@@ -11,7 +12,6 @@ import { listCalls } from '@/services/callService';
 import { openDueAt } from '@/services/forms/callForm';
 import { useNow } from '@/stores/clockStore';
 import { t } from '@/translations/i18n';
-import { formatMoment } from '@/utils/dates';
 
 const RECENT = { offset: 0, limit: 3 };
 

@@ -1,6 +1,9 @@
 import { runInThisContext } from 'node:vm';
 
-import { describeFollowUp, formatDay, formatMoment, toCalendarDay } from './dates';
+import { formatDay, toCalendarDay } from '@/utils/dates';
+
+import { calendar } from '../../test/phone/localization';
+import { describeFollowUp, formatMoment, formatTime } from './timeFormat';
 
 // Jest's copy of the environment does not reach Date.
 const { env } = runInThisContext('process');
@@ -29,4 +32,14 @@ test.each([
 ])('on the day that clocks go forward, %s reads "%s"', (dueAt, words) => {
   env.TZ = 'Europe/Berlin';
   expect(describeFollowUp(dueAt, Date.parse('2026-03-29T12:00:00+02:00'))).toBe(words);
+});
+
+test.each([
+  [false, '00:05', '12:05\u00a0AM'],
+  [false, '15:30', '3:30\u00a0PM'],
+  [true, '15:30', '15:30'],
+  [null, '15:30', '15:30'],
+])('with the 24 hour clock %s, %s reads %s', (uses24hourClock, time, shown) => {
+  calendar.uses24hourClock = uses24hourClock;
+  expect(formatTime(`2026-03-01T${time}`)).toBe(shown);
 });
