@@ -46,6 +46,14 @@ test('records at one point share a marker, which lists them all', async ({ page 
   await expect(app.button('Pier')).toBeVisible();
   await expect(app.pins).toHaveCount(1);
 
+  // A hidden pin takes its sheet with it.
+  await app.press('Pier');
+  await expect(app.button('Directions')).toBeVisible();
+  await app.press('Coffee');
+  await app.press('Places');
+  await expect(app.pins).toHaveCount(0);
+  await expect(app.button('Directions')).toBeHidden();
+
   // A new record shows, whatever the chips were hiding.
   await app.addContact('Duarte', { Location: PORTO });
   await app.press('Back');

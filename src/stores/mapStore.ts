@@ -124,7 +124,11 @@ export const openCluster = ({ boxes }: Marker): void => {
   } else fitBox(boundsOf(boxes));
 };
 
-export const setPinFilter = (filter: PinFilter): void => setState({ filter });
+export const setPinFilter = (filter: PinFilter): void => {
+  // The open sheet may be about a pin that is now hidden.
+  if (getState().panel.kind === 'pin') closePanel();
+  setState({ filter });
+};
 
 /** A deleted group or category has no chip left to switch it off with. */
 export const dropFromPinFilter = (labelId: string): void => {
